@@ -1,0 +1,5 @@
+import type { StringContext } from '../stringContext';
+
+export function createAppsStrings(_context: StringContext) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { StringContext } from '../stringContext';
+
+export function createOnboardingStrings(_context: StringContext) {
+  return {};
+}

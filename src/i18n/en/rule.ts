@@ -1,0 +1,5 @@
+import type { StringContext } from '../stringContext';
+
+export function createRuleStrings(_context: StringContext) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { StringContext } from '../stringContext';
+
+export function createSessionStrings(_context: StringContext) {
+  return {};
+}

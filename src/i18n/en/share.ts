@@ -1,0 +1,5 @@
+import type { StringContext } from '../stringContext';
+
+export function createShareStrings(_context: StringContext) {
+  return {};
+}
