@@ -1,5 +1,12 @@
 import type { StringContext } from '../stringContext';
 
-export function createPermissionStrings(_context: StringContext) {
-  return {};
+export function createPermissionStrings({ isAndroid }: StringContext) {
+  return {
+    names: {
+      health: isAndroid ? 'Health Connect' : 'Health',
+      motion: isAndroid ? 'Physical activity' : 'Motion & Fitness',
+      screenTime: isAndroid ? 'Accessibility' : 'Screen Time',
+      notifications: 'Notifications',
+    },
+  };
 }

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import type { AppServices } from '../../services/appServices';
+import type { PlatformComponents } from '../platformComponents';
+import { AppServicesContext, PlatformComponentsContext } from './contexts';
+import { I18nProvider } from './I18nProvider';
+import { ThemeProvider } from './ThemeProvider';
+import { ToastProvider } from './ToastProvider';
+
+interface AppProvidersProps {
+  services: AppServices;
+  components: PlatformComponents;
+  children: ReactNode;
+}
+
+export function AppProviders({ services, components, children }: AppProvidersProps): ReactElement {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <AppServicesContext value={services}>
+        <PlatformComponentsContext value={components}>
+          <I18nProvider>
+            <ThemeProvider>
+              <ToastProvider>{children}</ToastProvider>
+            </ThemeProvider>
+          </I18nProvider>
+        </PlatformComponentsContext>
+      </AppServicesContext>
+    </SafeAreaProvider>
+  );
+}
