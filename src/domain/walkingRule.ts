@@ -52,3 +52,7 @@ export function calculateCredit(
   const unitCount = Math.floor(steps / rate.stepsPerUnit);
   return { steps: unitCount * rate.stepsPerUnit, minutes: unitCount * rate.minutesPerUnit };
 }
+
+export function calculateStepsToNextCredit(uncreditedSteps: number, rate: ExchangeRate): number {
+  return rate.stepsPerUnit - (uncreditedSteps % rate.stepsPerUnit);
+}

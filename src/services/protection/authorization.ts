@@ -1,0 +1,31 @@
+import { AppError } from '../../domain/appError';
+import { attemptTask, type ServiceContext } from '../core/context';
+import { applyTimeout } from '../core/timeout';
+
+const AUTHORIZATION_TIMEOUT_MS = 3000;
+
+/** Resolves when the authorization status is known, or after 3 s. */
+export async function waitForAuthorizationStatus(context: ServiceContext): Promise<void> {
+  const { store, ports } = context;
+  if (store.getState().permissions.screenTime !== 'unknown') return;
+
+  const statusChange = new Promise<void>((resolve) => {
+    const unsubscribe = store.subscribe(({ permissions }) => {
+      if (permissions.screenTime === 'unknown') return;
+      unsubscribe();
+      resolve();
+    });
+  });
+  await attemptTask(
+    context,
+    'waitForAuthorizationStatus',
+    applyTimeout(ports.clock, AUTHORIZATION_TIMEOUT_MS, statusChange),
+  );
+}
+
+export function assertAuthorized({ store }: ServiceContext): void {
+  const status = store.getState().permissions.screenTime;
+  if (status !== 'granted') {
+    throw new AppError('not_authorized', `The authorization status is ${status}, not granted`);
+  }
+}

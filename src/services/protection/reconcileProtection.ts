@@ -1,0 +1,79 @@
+import { toAppError } from '../../domain/appError';
+import { isPermissionMissing, type PermissionStatus } from '../../domain/permissions';
+import { getProtectedTokens } from '../../domain/selection';
+import type { ActiveSession, SessionEndReason } from '../../domain/session';
+import { getSelection, markSelectionVoided } from '../../storage/selectionRepository';
+import { getActiveSession, updateMonotonicDeadline } from '../../storage/sessionRepository';
+import { getDatabase, updateState, type ServiceContext } from '../core/context';
+import { runMutation } from '../core/mutation';
+import type { Clock, SqlDatabase } from '../ports';
+import { endSession, getRemainingMs } from './endSession';
+
+function findEndReason(
+  session: ActiveSession,
+  tokens: string[],
+  authorization: PermissionStatus,
+  clock: Clock,
+): SessionEndReason | null {
+  if (getRemainingMs(session, clock) === 0) return 'expired';
+  if (isPermissionMissing(authorization)) return 'authorizationLost';
+  return tokens.includes(session.appToken) ? null : 'appRemoved';
+}
+
+/** Gives `session` a monotonic deadline in this boot, so that a clock change cannot extend it. */
+function renewDeadlineAfterReboot(
+  database: SqlDatabase,
+  session: ActiveSession,
+  clock: Clock,
+): void {
+  const { bootId, elapsedMs } = clock.getMonotonicTime();
+  if (session.bootId === bootId) return;
+  const endsAtElapsedMs = elapsedMs + getRemainingMs(session, clock);
+  updateMonotonicDeadline(database, session.id, { bootId, endsAtElapsedMs });
+}
+
+async function applyProtection(context: ServiceContext): Promise<void> {
+  const { screenTime, clock } = context.ports;
+  const database = getDatabase(context);
+  const authorization = context.store.getState().permissions.screenTime;
+  if (isPermissionMissing(authorization) && screenTime.revocationVoidsTokens) {
+    markSelectionVoided(database);
+  }
+
+  const tokens = getProtectedTokens(getSelection(database));
+  const session = getActiveSession(database);
+  const endReason = session === null ? null : findEndReason(session, tokens, authorization, clock);
+
+  if (session === null || endReason !== null) {
+    // The exemption is dropped before the refund, so that no app is unblocked unpaid.
+    await screenTime.reblockApp();
+    await screenTime.setProtectedApps(tokens);
+    if (session !== null && endReason !== null) endSession(context, session, endReason);
+    return;
+  }
+
+  await screenTime.setProtectedApps(tokens);
+  renewDeadlineAfterReboot(database, session, clock);
+  if (authorization === 'granted') {
+    await screenTime.scheduleReblock(
+      session.appToken,
+      clock.getNow() + getRemainingMs(session, clock),
+    );
+    await screenTime.unblock(session.appToken);
+  }
+}
+
+/** Ends an expired or invalid session and makes the native state equal to the database. Idempotent. */
+export function reconcileProtection(context: ServiceContext): Promise<void> {
+  return runMutation(context, async () => {
+    // Without a readable database the native state is the only record of the blocks.
+    if (context.database === null) return;
+    try {
+      await applyProtection(context);
+      updateState(context, { hasProtectionError: false });
+    } catch (error) {
+      updateState(context, { hasProtectionError: true });
+      throw toAppError(error, 'protection_failed');
+    }
+  });
+}
