@@ -32,6 +32,7 @@ export class FakeHealth extends FakePermissionSource {
     private readonly monitor: CallMonitor,
   ) {
     super(state, 'health');
+    this.wheelchairPermission = new FakePermissionSource(state, 'wheelchair');
   }
 
   /** A manual sample is dropped, because the contract of HealthSource excludes it from totals. */

@@ -34,7 +34,7 @@ export class FakeMotion extends FakePermissionSource {
   /** Records steps that the health store does not receive. */
   recordSteps(steps: number): void {
     insertSample(this.state.motionSamples, { steps, timestamp: this.state.now });
-    if (!this.isGranted) return;
+    if (steps === 0 || !this.isGranted) return;
     for (const subscription of this.subscriptions) {
       subscription.stepsSinceStart += steps;
       this.scheduleTick(subscription);
