@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { calculateRefundMinutes } from '../../../domain/session';
+import { MS_PER_MINUTE } from '../../../domain/time';
+import { AppText } from '../../../shared/components/AppText';
+import { Button } from '../../../shared/components/Button';
+import { useActionRunner } from '../../../shared/hooks/useActionRunner';
+import { useAppServices } from '../../../shared/hooks/useAppServices';
+import { useI18n } from '../../../shared/hooks/useI18n';
+import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
+import { SECONDS_PER_MINUTE } from '../countdown';
+
+/** The End Early button and its refund, which renders once a minute. */
+export function EndEarlyAction(): ReactElement {
+  const { endSessionEarly, getSessionRemainingMs } = useAppServices();
+  const { active } = useI18n().strings.session;
+  const { runAction, isRunning } = useActionRunner();
+  const getRefundMs = (): number => calculateRefundMinutes(getSessionRemainingMs()) * MS_PER_MINUTE;
+  const refundMinutes = useRemainingSeconds(getRefundMs) / SECONDS_PER_MINUTE;
+
+  return (
+    <>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {refundMinutes === 0 ? active.noRefund : active.refund(refundMinutes)}
+      </AppText>
+      <Button
+        label={active.endEarly}
+        variant="secondary"
+        icon="stop-circle-outline"
+        isBusy={isRunning}
+        onPress={() => runAction(endSessionEarly)}
+      />
+    </>
+  );
+}
