@@ -1,0 +1,39 @@
+import { AppState, type NativeEventSubscription } from 'react-native';
+
+import { androidModule } from '../../../modules/stridejar-native/src/androidModule';
+import type { GuardDialogs, ScreenTimeGuard } from '../../services/ports';
+import { createCommonGuard } from '../commonGuard';
+
+export function createScreenTimeGuard(dialogs: GuardDialogs): ScreenTimeGuard {
+  return {
+    ...createCommonGuard(androidModule),
+    maxAppCount: Infinity,
+    revocationVoidsTokens: false,
+    authorize: async () => {
+      const isGranted = (await androidModule.getAuthorizationStatus()) === 'granted';
+      // Google Play requires the disclosure each time the accessibility settings are opened.
+      if (!isGranted && (await dialogs.presentAccessibilityDisclosure())) {
+        await presentAccessibilitySettings();
+      }
+      return androidModule.getAuthorizationStatus();
+    },
+    pickApps: (currentSelection) =>
+      dialogs.presentAppPicker(() => androidModule.listInstalledApps(), currentSelection),
+    openApp: (token) => androidModule.openApp(token),
+  };
+}
+
+/** The settings screen returns no result, so this resolves when the app is active again. */
+async function presentAccessibilitySettings(): Promise<void> {
+  let subscription: NativeEventSubscription | undefined;
+  try {
+    await new Promise<void>((resolve, reject) => {
+      subscription = AppState.addEventListener('change', (state) => {
+        if (state === 'active') resolve();
+      });
+      androidModule.openAccessibilitySettings().catch(reject);
+    });
+  } finally {
+    subscription?.remove();
+  }
+}
