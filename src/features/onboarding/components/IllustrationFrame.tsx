@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useTheme } from '../../../shared/hooks/useTheme';
+import { radii } from '../../../shared/theme';
+
+const FRAME_SIZE = 208;
+const DISC_SIZE = 176;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.25;
+
+/** A decorative disc behind `children`. Both scale down in a short window. */
+export function IllustrationFrame({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  const windowHeight = useWindowDimensions().height;
+  const height = Math.min(FRAME_SIZE, windowHeight * MAX_WINDOW_HEIGHT_FRACTION);
+  const transform = [{ scale: height / FRAME_SIZE }];
+
+  return (
+    <View aria-hidden style={[styles.centered, { height }]}>
+      <View style={[styles.centered, styles.ring, { borderColor: colors.border, transform }]}>
+        <View style={[styles.centered, styles.disc, { backgroundColor: colors.accentTint }]}>
+          {children}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  ring: { width: FRAME_SIZE, height: FRAME_SIZE, borderRadius: radii.full, borderWidth: 1 },
+  disc: { width: DISC_SIZE, height: DISC_SIZE, borderRadius: radii.full },
+});
