@@ -1,6 +1,6 @@
 import type { StringContext } from '../stringContext';
 
-export function createCommonStrings({ formatNumber }: StringContext) {
+export function createCommonStrings({ formatCount, formatNumber }: StringContext) {
   return {
     appName: 'Stridejar',
     tagline: 'Walk now, scroll later.',
@@ -12,6 +12,12 @@ export function createCommonStrings({ formatNumber }: StringContext) {
     unknownApp: 'App',
     stepPosition: (position: number, count: number) =>
       `Step ${formatNumber(position)} of ${formatNumber(count)}`,
+    toasts: {
+      credit: (duration: string) => `+${duration}`,
+      sessionEnded: 'Session ended.',
+      sessionRefunded: (minutes: number) =>
+        `Session ended. ${formatCount(minutes, 'minute is', 'minutes are')} back in your jar.`,
+    },
     tabs: { today: 'Today', apps: 'Apps', progress: 'Progress', settings: 'Settings' },
   };
 }

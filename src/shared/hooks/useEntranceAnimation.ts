@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing, Platform, type ViewStyle } from 'react-native';
+import { Animated, Easing, type ViewStyle } from 'react-native';
 
 import { useReduceMotion } from './useReduceMotion';
 
@@ -15,7 +15,7 @@ export function useEntranceAnimation(offsetY: number): Animated.WithAnimatedObje
       toValue: 0,
       duration: DURATION_MS,
       easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.select({ native: true, default: false }),
+      useNativeDriver: false,
     });
     animation.start();
     return () => animation.stop();

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { AppServices } from '../../services/appServices';
@@ -8,13 +8,16 @@ import { I18nProvider } from './I18nProvider';
 import { ThemeProvider } from './ThemeProvider';
 import { ToastProvider } from './ToastProvider';
 
-interface AppProvidersProps {
+export interface AppDependencies {
   services: AppServices;
   components: PlatformComponents;
-  children: ReactNode;
 }
 
-export function AppProviders({ services, components, children }: AppProvidersProps): ReactElement {
+export function AppProviders({
+  services,
+  components,
+  children,
+}: PropsWithChildren<AppDependencies>): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <AppServicesContext value={services}>

@@ -1,6 +1,16 @@
 import type { TextStyle } from 'react-native';
 
+/** The balance card is dark in both themes. */
+const heroColors = {
+  heroStart: '#0D5266',
+  heroEnd: '#0A2B37',
+  heroAccent: '#5FDDF5',
+  heroTextSecondary: '#B9DEE8',
+  heroDivider: '#FFFFFF24',
+};
+
 const lightColors = {
+  ...heroColors,
   background: '#F3F6F8',
   surface: '#FFFFFF',
   surfaceRaised: '#E7EDF1',
@@ -39,6 +49,7 @@ export const lightTheme: Theme = { isDark: false, colors: lightColors };
 export const darkTheme: Theme = {
   isDark: true,
   colors: {
+    ...heroColors,
     background: '#0B1014',
     surface: '#141B21',
     surfaceRaised: '#1F2830',
