@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { PreviewRoot } from './components/PreviewRoot';
+
+registerRootComponent(PreviewRoot);
