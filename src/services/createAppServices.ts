@@ -36,11 +36,11 @@ export function createAppServices(ports: Ports): AppServices {
 
   /** After a failure, reconciles the blocks and rejects with an AppError, by default `errorCode`. */
   async function runUseCase<Result>(
-    useCase: () => Promise<Result>,
+    task: () => Promise<Result>,
     errorCode: AppErrorCode = 'unexpected',
   ): Promise<Result> {
     try {
-      return await useCase();
+      return await task();
     } catch (error) {
       await attemptTask(context, 'reconcileProtection', reconcileProtection(context));
       throw toAppError(error, errorCode);
