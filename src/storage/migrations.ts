@@ -33,7 +33,7 @@ const INITIAL_SCHEMA = `
     ruleId TEXT NOT NULL REFERENCES rules (id),
     createdAt INTEGER NOT NULL
   ) STRICT;
-  CREATE INDEX creditsByDate ON credits (date, minutes);
+  CREATE INDEX creditsByDateAndRule ON credits (date, ruleId, minutes);
 
   CREATE TABLE sessions (
     sequence INTEGER PRIMARY KEY,
