@@ -4,9 +4,8 @@ import { SectionList, StyleSheet } from 'react-native';
 import type { InstalledApp } from '../../../services/ports';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { SCREEN_CONTENT_STYLE } from '../../../shared/components/Screen';
-import { useAppState } from '../../../shared/hooks/useAppState';
 import { useI18n } from '../../../shared/hooks/useI18n';
-import { filterApps, groupAppsByCategory, sortAppsByName } from '../appSections';
+import { filterApps, groupAppsByCategory } from '../appSections';
 import { AppCheckboxRow, CategoryCheckboxRow } from './AppPickerRows';
 import { SearchField } from './SearchField';
 
@@ -26,13 +25,8 @@ export function AppPickerList({
   onToggle,
 }: AppPickerListProps): ReactElement {
   const { picker } = useI18n().strings.apps;
-  const localeTag = useAppState((state) => state.locale.localeTag);
   const [query, setQuery] = useState('');
-  const sortedApps = useMemo(() => sortAppsByName(apps, localeTag), [apps, localeTag]);
-  const sections = useMemo(
-    () => groupAppsByCategory(filterApps(sortedApps, query)),
-    [sortedApps, query],
-  );
+  const sections = useMemo(() => groupAppsByCategory(filterApps(apps, query)), [apps, query]);
 
   return (
     <>
