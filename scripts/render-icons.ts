@@ -46,8 +46,9 @@ const ICONS = [
   { name: 'notification-icon', sizePx: 96, content: drawJar(1.36, 'white') },
 ];
 
-async function renderIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+/** Without `chromiumPath`, Playwright uses its own Chromium. */
+async function renderIcons(chromiumPath: string | undefined): Promise<void> {
+  const browser = await chromium.launch({ executablePath: chromiumPath });
   const page = await browser.newPage();
   for (const { name, sizePx, content } of ICONS) {
     await page.setViewportSize({ width: sizePx, height: sizePx });
@@ -59,4 +60,4 @@ async function renderIcons(): Promise<void> {
   await browser.close();
 }
 
-void renderIcons();
+void renderIcons(process.argv[2]);

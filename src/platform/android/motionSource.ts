@@ -2,7 +2,7 @@ import { Pedometer } from 'expo-sensors';
 
 import { MS_PER_SECOND, type EpochMs } from '../../domain/time';
 import type { MotionSource } from '../../services/ports';
-import { toPermissionStatus } from '../permissionStatus';
+import { motionPermission } from '../motionPermission';
 
 const EMIT_INTERVAL_MS = 5000;
 const MAX_STEPS_PER_SECOND = 5;
@@ -16,14 +16,7 @@ interface CounterSample {
 
 export function createMotionSource(): MotionSource {
   return {
-    getPermissionStatus: async () => {
-      if (!(await Pedometer.isAvailableAsync())) return 'unavailable';
-      return toPermissionStatus(await Pedometer.getPermissionsAsync());
-    },
-    requestPermission: async () => {
-      if (!(await Pedometer.isAvailableAsync())) return 'unavailable';
-      return toPermissionStatus(await Pedometer.requestPermissionsAsync());
-    },
+    ...motionPermission,
     start: (today, listener) => {
       let totalSteps = today.steps;
       let previousSample: CounterSample | null = null;
