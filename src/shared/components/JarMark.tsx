@@ -1,8 +1,9 @@
 import { useId, type ReactElement } from 'react';
-import Svg, { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
+import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
 
 import { useTheme } from '../hooks/useTheme';
 
+const LID_PATH = 'M33 5h34a4 4 0 0 1 4 4v3a4 4 0 0 1-4 4H33a4 4 0 0 1-4-4V9a4 4 0 0 1 4-4z';
 const GLASS_PATH =
   'M35 21v2c0 6-15 8-15 22v34a15 15 0 0 0 15 15h30a15 15 0 0 0 15-15V45c0-14-15-16-15-22v-2z';
 const INTERIOR_PATH =
@@ -33,7 +34,7 @@ export function JarMark({ size, fillLevel = 0.6, color }: JarMarkProps): ReactEl
           <Path d={INTERIOR_PATH} />
         </ClipPath>
       </Defs>
-      <Rect x={29} y={5} width={42} height={11} rx={4} fill={markColor} />
+      <Path d={LID_PATH} fill={markColor} />
       <Path
         d={GLASS_PATH}
         fill={markColor}
