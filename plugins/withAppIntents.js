@@ -15,6 +15,8 @@ function addStringCatalog({ project, groupName, filepath }) {
     (reference) => reference.path !== undefined && unquote(reference.path) === filepath,
   );
   fileReference.lastKnownFileType = 'text.json.xcstrings';
+  // The library would write the literal `undefined`, and this key has precedence.
+  delete fileReference.explicitFileType;
 }
 
 /** Adds the App Intents to the app target, because Xcode extracts no intent metadata from pods. */

@@ -126,6 +126,21 @@ describe.each(TARGETS)('$name', ({ name, identifier, entitlements }) => {
     expect(groups.map((group) => unquote(getObject(group).path))).toContain('_shared');
   });
 
+  it('excludes no Swift file of its directories', () => {
+    const groups: ObjectReference[] = getTarget(name).fileSystemSynchronizedGroups;
+
+    // In a directory that the target owns, an exception excludes a path relative to the directory.
+    const excludedPaths = groups
+      .map(getObject)
+      .flatMap((group) =>
+        (group.exceptions as ObjectReference[])
+          .flatMap((exception) => getObject(exception).membershipExceptions)
+          .map((path) => join(projectDirectory, 'targets', unquote(group.path), unquote(path))),
+      );
+
+    expect(excludedPaths.filter((path) => path.endsWith('.swift') && existsSync(path))).toEqual([]);
+  });
+
   it('is a member of the App Group', () => {
     expect(readPlist(name, 'CODE_SIGN_ENTITLEMENTS')).toContain(
       `<key>${APP_GROUPS}</key><array><string>group.${bundleId}</string></array>`,
