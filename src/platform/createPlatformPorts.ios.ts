@@ -3,14 +3,12 @@ import { createCommonPorts, type PlatformAdapters } from './commonPorts';
 import { createDatabasePorts } from './database';
 import { AppLabel } from './ios/AppLabel';
 import { createHealthSource } from './ios/healthSource';
+import { createIosLinkSource } from './ios/linkSource';
 import { createMotionSource } from './ios/motionSource';
-import { observePendingLinks } from './ios/pendingLinks';
 import { createReminderTrigger } from './ios/reminderTrigger';
 import { createScreenTimeGuard } from './ios/screenTimeGuard';
 import { createSystemSettings } from './ios/systemSettings';
 import { TimePicker } from './ios/TimePicker';
-import { createLinkSource } from './linkSource';
-import { observeNotificationLinks } from './notificationLinks';
 import { createReminderScheduler } from './reminderScheduler';
 
 export function createPlatformPorts(): PlatformAdapters {
@@ -22,7 +20,7 @@ export function createPlatformPorts(): PlatformAdapters {
       motion: createMotionSource(),
       screenTime: createScreenTimeGuard(),
       reminders: createReminderScheduler(createReminderTrigger),
-      links: createLinkSource([observeNotificationLinks, observePendingLinks]),
+      links: createIosLinkSource(),
       systemSettings: createSystemSettings(),
     },
     components: { AppLabel, TimePicker },

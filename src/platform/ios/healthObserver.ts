@@ -18,6 +18,8 @@ interface HealthObserver {
   subscribe: (listener: Listener) => Unsubscribe;
   /** Observes every type to which access has been requested. Logs a failure. */
   restartQueries: () => void;
+  /** Calls `restartQueries` if its last call failed. */
+  retryFailedStart: () => void;
 }
 
 async function listRequestedTypes(): Promise<QuantityType[]> {
@@ -29,6 +31,7 @@ async function listRequestedTypes(): Promise<QuantityType[]> {
 export function createHealthObserver(): HealthObserver {
   const listeners = new Set<Listener>();
   let subscriptions: { remove: () => void }[] = [];
+  let hasStartFailed = false;
 
   function handleChange({ errorMessage }: { errorMessage?: string }): void {
     if (errorMessage) logger.warn('HealthKit observer query failed', errorMessage);
@@ -46,13 +49,18 @@ export function createHealthObserver(): HealthObserver {
   });
 
   function restartQueries(): void {
+    hasStartFailed = false;
     replaceSubscriptions().catch((error: unknown) => {
+      hasStartFailed = true;
       logger.warn('Starting the HealthKit observer queries failed', error);
     });
   }
 
   return {
     restartQueries,
+    retryFailedStart: () => {
+      if (hasStartFailed) restartQueries();
+    },
     subscribe: (listener) => {
       listeners.add(listener);
       restartQueries();

@@ -22,7 +22,11 @@ export function createHealthSource(): HealthSource {
   }
 
   return {
-    getPermissionStatus: () => getReadPermissionStatus(STEP_COUNT),
+    getPermissionStatus: () => {
+      // The services read the status on every foreground.
+      observer.retryFailedStart();
+      return getReadPermissionStatus(STEP_COUNT);
+    },
     requestPermission: () => requestReadPermission(STEP_COUNT),
     requestWheelchairPermission: () => requestReadPermission(PUSH_COUNT),
     readSteps: (dayIntervals) => readTotals(STEP_COUNT, dayIntervals),

@@ -154,6 +154,19 @@ describe('background delivery', () => {
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
+  it('starts at the next status read after a failure at launch', async () => {
+    requestedTypes.add(STEP_COUNT);
+    healthKit.getRequestStatusForAuthorization.mockRejectedValueOnce(new Error('Unavailable'));
+    const health = createHealthSource();
+    health.subscribe(listener);
+    await jest.advanceTimersByTimeAsync(0);
+
+    await health.getPermissionStatus();
+    await deliverChange({ typeIdentifier: STEP_COUNT });
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
   it('is not configured before access is requested', async () => {
     createHealthSource().subscribe(listener);
 
