@@ -1,6 +1,5 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
-import { useForm, useWatch, type Control } from 'react-hook-form';
+import { useForm, useWatch, type Control, type ResolverResult } from 'react-hook-form';
 
 import { AppError } from '../../../domain/appError';
 import {
@@ -24,14 +23,23 @@ interface RuleFormState {
   isSaving: boolean;
 }
 
+/** Replaces @hookform/resolvers, which adds a second copy of react-hook-form to the bundle. */
+function validateRuleValues(values: RuleValues): ResolverResult<RuleValues> {
+  const result = ruleValuesSchema.safeParse(values);
+  if (result.success) return { values: result.data, errors: {} };
+  const errors = result.error.issues.map(
+    ({ path, code }) => [path.join('.'), { type: code }] as const,
+  );
+  return { values: {}, errors: Object.fromEntries(errors) };
+}
+
 export function useRuleForm(onSaved?: () => void): RuleFormState {
   const services = useAppServices();
   const { runAction, isRunning } = useActionRunner();
   const currentRule = useAppState((state) => state.rule);
   const { control, handleSubmit, reset } = useForm<RuleValues>({
     defaultValues: currentRule ?? DEFAULT_RULE_VALUES,
-    // zodResolver imports zod 4, which would be bundled in addition to zod/v3.
-    resolver: standardSchemaResolver(ruleValuesSchema),
+    resolver: validateRuleValues,
   });
   const [preset, stepsPerUnit, minutesPerUnit] = useWatch({
     control,
