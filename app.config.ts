@@ -12,7 +12,7 @@ const ACCENT_COLOR = '#0E7490';
 
 /** Maps each category of Apple's required-reason APIs to the codes of the reasons for its use. */
 const ACCESSED_API_REASONS = {
-  NSPrivacyAccessedAPICategoryUserDefaults: ['CA92.1', '1C8F.1'],
+  NSPrivacyAccessedAPICategoryUserDefaults: ['CA92.1'],
   NSPrivacyAccessedAPICategorySystemBootTime: ['35F9.1'],
   NSPrivacyAccessedAPICategoryFileTimestamp: ['C617.1', '3B52.1'],
   NSPrivacyAccessedAPICategoryDiskSpace: ['E174.1'],
