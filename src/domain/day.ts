@@ -14,7 +14,7 @@ export interface DayRecord extends Interval {
   includesPushes: boolean;
   /** The cached length of the streak that ends with this day. */
   streakLength: number;
-  /** The last instant at which `steps` rose, or `startAt` while `steps` is 0. */
+  /** When `steps` last rose, but never before a counted step. `startAt` while `steps` is 0. */
   updatedAt: EpochMs;
 }
 

@@ -38,3 +38,8 @@ export function listMissingDays(
   }
   return missingDays;
 }
+
+/** Returns the part of `interval` up to and including `now`. */
+export function getElapsedInterval({ startAt, endAt }: Interval, now: EpochMs): Interval {
+  return { startAt, endAt: Math.max(startAt, Math.min(endAt, now + 1)) };
+}

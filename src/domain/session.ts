@@ -18,11 +18,17 @@ export interface Session {
   state: 'active' | 'ended';
 }
 
-export interface ActiveSession extends Session {
-  appToken: string;
-  /** The deadline on the monotonic clock of the boot `bootId`. */
-  endsAtElapsedMs: number;
+/** The end of a session on both clocks. */
+export interface SessionDeadline {
+  /** Equals `endsAt` until the wall clock is changed. */
+  deadlineAt: EpochMs;
+  /** On the monotonic clock of the boot `bootId`. */
+  deadlineElapsedMs: number;
   bootId: string;
+}
+
+export interface ActiveSession extends Session, SessionDeadline {
+  appToken: string;
 }
 
 export interface SessionRequest {
@@ -64,6 +70,14 @@ export function assertBookable(minutesBooked: number, balanceMinutes: number): v
   }
 }
 
+export function createDeadline(
+  remainingMs: number,
+  now: EpochMs,
+  { elapsedMs, bootId }: MonotonicTime,
+): SessionDeadline {
+  return { deadlineAt: now + remainingMs, deadlineElapsedMs: elapsedMs + remainingMs, bootId };
+}
+
 /**
  * Returns the time left, clamped to 0…the booked duration. The smaller of the wall-clock and the
  * monotonic value applies, so setting the clock back extends nothing. After a reboot only the
@@ -76,10 +90,10 @@ export function calculateRemainingMs(
 ): number {
   const monotonicRemainingMs =
     monotonicTime.bootId === session.bootId
-      ? session.endsAtElapsedMs - monotonicTime.elapsedMs
+      ? session.deadlineElapsedMs - monotonicTime.elapsedMs
       : Infinity;
   const bookedMs = session.minutesBooked * MS_PER_MINUTE;
-  return Math.max(0, Math.min(session.endsAt - now, monotonicRemainingMs, bookedMs));
+  return Math.max(0, Math.min(session.deadlineAt - now, monotonicRemainingMs, bookedMs));
 }
 
 /** Returns the whole minutes in `remainingMs`, a result of `calculateRemainingMs`. */

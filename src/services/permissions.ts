@@ -1,6 +1,8 @@
 import type { PermissionKind, PermissionStatus } from '../domain/permissions';
 import { attemptTask, updateState, type ServiceContext } from './core/context';
+import { runMutation } from './core/mutation';
 import type { PermissionSource, Ports } from './ports';
+import { voidRevokedSelection } from './protection/authorization';
 import { reconcileProtection } from './protection/reconcileProtection';
 import { syncSteps } from './steps/stepSync';
 
@@ -51,6 +53,8 @@ export async function requestPermission(
   context: ServiceContext,
   kind: PermissionKind,
 ): Promise<PermissionStatus> {
+  // After a new grant, a revocation that was not stored can no longer be detected.
+  if (kind === 'screenTime') await runMutation(context, () => voidRevokedSelection(context));
   const status = await getPermissionSource(context.ports, kind).requestPermission();
   setPermissionStatus(context, kind, status);
 

@@ -43,12 +43,14 @@ const INITIAL_SCHEMA = `
     minutesRefunded INTEGER NOT NULL CHECK (minutesRefunded BETWEEN 0 AND minutesBooked),
     startedAt INTEGER NOT NULL,
     endsAt INTEGER NOT NULL,
-    endsAtElapsedMs INTEGER,
+    deadlineAt INTEGER,
+    deadlineElapsedMs INTEGER,
     bootId TEXT,
     endedAt INTEGER,
     state TEXT NOT NULL CHECK (state IN ('active', 'ended')),
     CHECK ((state = 'active') = (endedAt IS NULL)),
-    CHECK (state = 'ended' OR (appToken NOTNULL AND endsAtElapsedMs NOTNULL AND bootId NOTNULL))
+    CHECK (state = 'ended' OR appToken NOTNULL),
+    CHECK (state = 'ended' OR (deadlineAt NOTNULL AND deadlineElapsedMs NOTNULL AND bootId NOTNULL))
   ) STRICT;
   CREATE UNIQUE INDEX singleActiveSession ON sessions (state) WHERE state = 'active';
   CREATE INDEX sessionsByStartedAt ON sessions (startedAt);

@@ -1,15 +1,18 @@
-import { calculateSpentMinutes, type ActiveSession, type Session } from '../domain/session';
+import {
+  calculateSpentMinutes,
+  type ActiveSession,
+  type Session,
+  type SessionDeadline,
+} from '../domain/session';
 import type { EpochMs, Interval } from '../domain/time';
 import { addToBalance } from './balanceRepository';
 import type { SqlDatabase } from './sqlDatabase';
-
-type MonotonicDeadline = Pick<ActiveSession, 'endsAtElapsedMs' | 'bootId'>;
 
 const COLUMNS = 'id, appToken, minutesBooked, minutesRefunded, startedAt, endsAt, endedAt, state';
 
 export function getActiveSession(database: SqlDatabase): ActiveSession | null {
   return database.getFirstSync(
-    `SELECT ${COLUMNS}, endsAtElapsedMs, bootId FROM sessions WHERE state = 'active'`,
+    `SELECT ${COLUMNS}, deadlineAt, deadlineElapsedMs, bootId FROM sessions WHERE state = 'active'`,
     [],
   );
 }
@@ -46,11 +49,11 @@ export function listRecentTokens(database: SqlDatabase, tokens: string[]): strin
 /** Stores `session` and subtracts its spent minutes from the balance. */
 export function insertSession(
   database: SqlDatabase,
-  session: Session & Partial<MonotonicDeadline>,
+  session: Session & Partial<SessionDeadline>,
 ): void {
   database.runSync(
-    `INSERT INTO sessions (${COLUMNS}, endsAtElapsedMs, bootId)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    `INSERT INTO sessions (${COLUMNS}, deadlineAt, deadlineElapsedMs, bootId)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       session.id,
       session.appToken,
@@ -60,23 +63,23 @@ export function insertSession(
       session.endsAt,
       session.endedAt,
       session.state,
-      session.endsAtElapsedMs ?? null,
+      session.deadlineAt ?? null,
+      session.deadlineElapsedMs ?? null,
       session.bootId ?? null,
     ],
   );
   addToBalance(database, -calculateSpentMinutes(session));
 }
 
-export function updateMonotonicDeadline(
+export function updateSessionDeadline(
   database: SqlDatabase,
   sessionId: string,
-  deadline: MonotonicDeadline,
+  deadline: SessionDeadline,
 ): void {
-  database.runSync('UPDATE sessions SET endsAtElapsedMs = ?, bootId = ? WHERE id = ?', [
-    deadline.endsAtElapsedMs,
-    deadline.bootId,
-    sessionId,
-  ]);
+  database.runSync(
+    'UPDATE sessions SET deadlineAt = ?, deadlineElapsedMs = ?, bootId = ? WHERE id = ?',
+    [deadline.deadlineAt, deadline.deadlineElapsedMs, deadline.bootId, sessionId],
+  );
 }
 
 /** Ends the active session `sessionId` and adds `minutesRefunded` to the balance. */

@@ -141,6 +141,16 @@ describe('authorization', () => {
     expect(await error).toMatchObject({ code: 'not_authorized' });
   });
 
+  it('voids the iOS tokens before a new grant if the write at revocation failed', async () => {
+    const { device, app } = await setUpProtection();
+    device.failNextCall('database.runSync');
+    await device.screenTime.revokeAuthorization();
+
+    await app.requestPermission('screenTime');
+
+    expect(getState(device).selection?.isVoided).toBe(true);
+  });
+
   it('blocks the same apps after a new grant on Android', async () => {
     const { device, app } = await setUpProtection({ platform: 'android' });
     await device.screenTime.revokeAuthorization();

@@ -1,5 +1,7 @@
 import { AppError } from '../../domain/appError';
-import { attemptTask, type ServiceContext } from '../core/context';
+import { isPermissionMissing } from '../../domain/permissions';
+import { markSelectionVoided } from '../../storage/selectionRepository';
+import { attemptTask, getDatabase, type ServiceContext } from '../core/context';
 import { applyTimeout } from '../core/timeout';
 
 const AUTHORIZATION_TIMEOUT_MS = 3000;
@@ -27,5 +29,13 @@ export function assertAuthorized({ store }: ServiceContext): void {
   const status = store.getState().permissions.screenTime;
   if (status !== 'granted') {
     throw new AppError('not_authorized', `The authorization status is ${status}, not granted`);
+  }
+}
+
+/** Marks the selection as voided if a revocation has voided its tokens. Must run on the serial queue. */
+export function voidRevokedSelection(context: ServiceContext): void {
+  const status = context.store.getState().permissions.screenTime;
+  if (isPermissionMissing(status) && context.ports.screenTime.revocationVoidsTokens) {
+    markSelectionVoided(getDatabase(context));
   }
 }

@@ -1,12 +1,14 @@
 import { toAppError } from '../../domain/appError';
 import { isPermissionMissing, type PermissionStatus } from '../../domain/permissions';
 import { getProtectedTokens } from '../../domain/selection';
-import type { ActiveSession, SessionEndReason } from '../../domain/session';
-import { getSelection, markSelectionVoided } from '../../storage/selectionRepository';
-import { getActiveSession, updateMonotonicDeadline } from '../../storage/sessionRepository';
+import { createDeadline, type ActiveSession, type SessionEndReason } from '../../domain/session';
+import { getSelection } from '../../storage/selectionRepository';
+import { getActiveSession, updateSessionDeadline } from '../../storage/sessionRepository';
+import { hasClockChanged } from '../core/clockChange';
 import { getDatabase, updateState, type ServiceContext } from '../core/context';
 import { runMutation } from '../core/mutation';
 import type { Clock, SqlDatabase } from '../ports';
+import { voidRevokedSelection } from './authorization';
 import { endSession, getRemainingMs } from './endSession';
 
 function findEndReason(
@@ -20,25 +22,23 @@ function findEndReason(
   return tokens.includes(session.appToken) ? null : 'appRemoved';
 }
 
-/** Gives `session` a monotonic deadline in this boot, so that a clock change cannot extend it. */
-function renewDeadlineAfterReboot(
-  database: SqlDatabase,
-  session: ActiveSession,
-  clock: Clock,
-): void {
-  const { bootId, elapsedMs } = clock.getMonotonicTime();
-  if (session.bootId === bootId) return;
-  const endsAtElapsedMs = elapsedMs + getRemainingMs(session, clock);
-  updateMonotonicDeadline(database, session.id, { bootId, endsAtElapsedMs });
+/**
+ * Stores the deadline on both clocks again after a reboot or a clock change, so that the next one
+ * cannot extend `session`.
+ */
+function renewDeadline(database: SqlDatabase, session: ActiveSession, clock: Clock): void {
+  const monotonicTime = clock.getMonotonicTime();
+  const bootInstant = session.deadlineAt - session.deadlineElapsedMs;
+  if (session.bootId === monotonicTime.bootId && !hasClockChanged(clock, bootInstant)) return;
+  const deadline = createDeadline(getRemainingMs(session, clock), clock.getNow(), monotonicTime);
+  updateSessionDeadline(database, session.id, deadline);
 }
 
 async function applyProtection(context: ServiceContext): Promise<void> {
   const { screenTime, clock } = context.ports;
   const database = getDatabase(context);
   const authorization = context.store.getState().permissions.screenTime;
-  if (isPermissionMissing(authorization) && screenTime.revocationVoidsTokens) {
-    markSelectionVoided(database);
-  }
+  voidRevokedSelection(context);
 
   const tokens = getProtectedTokens(getSelection(database));
   const session = getActiveSession(database);
@@ -53,7 +53,6 @@ async function applyProtection(context: ServiceContext): Promise<void> {
   }
 
   await screenTime.setProtectedApps(tokens);
-  renewDeadlineAfterReboot(database, session, clock);
   if (authorization === 'granted') {
     await screenTime.scheduleReblock(
       session.appToken,
@@ -61,6 +60,8 @@ async function applyProtection(context: ServiceContext): Promise<void> {
     );
     await screenTime.unblock(session.appToken);
   }
+  // Runs last, so that a full disk cannot prevent the native calls.
+  renewDeadline(database, session, clock);
 }
 
 /** Ends an expired or invalid session and makes the native state equal to the database. Idempotent. */

@@ -1,6 +1,11 @@
 import { AppError, toAppError } from '../../domain/appError';
 import { getProtectedTokens } from '../../domain/selection';
-import { assertBookable, type ActiveSession, type SessionRequest } from '../../domain/session';
+import {
+  assertBookable,
+  createDeadline,
+  type ActiveSession,
+  type SessionRequest,
+} from '../../domain/session';
 import { MS_PER_MINUTE } from '../../domain/time';
 import { getBalanceMinutes } from '../../storage/balanceRepository';
 import { runTransaction } from '../../storage/database';
@@ -10,6 +15,7 @@ import { attemptTask, getDatabase, type ServiceContext } from '../core/context';
 import { runMutation } from '../core/mutation';
 import { assertAuthorized, waitForAuthorizationStatus } from './authorization';
 import { endSession, getRemainingMs } from './endSession';
+import { reconcileProtection } from './reconcileProtection';
 
 /** Checks every precondition and stores the session, which debits the balance. */
 function bookSession(
@@ -28,7 +34,6 @@ function bookSession(
   assertBookable(minutesBooked, getBalanceMinutes(database));
 
   const startedAt = clock.getNow();
-  const { elapsedMs, bootId } = clock.getMonotonicTime();
   const durationMs = minutesBooked * MS_PER_MINUTE;
   const session: ActiveSession = {
     id: generateId(),
@@ -37,8 +42,7 @@ function bookSession(
     minutesRefunded: 0,
     startedAt,
     endsAt: startedAt + durationMs,
-    endsAtElapsedMs: elapsedMs + durationMs,
-    bootId,
+    ...createDeadline(durationMs, startedAt, clock.getMonotonicTime()),
     endedAt: null,
     state: 'active',
   };
@@ -68,6 +72,8 @@ export async function confirmSession(
   request: SessionRequest,
 ): Promise<void> {
   await waitForAuthorizationStatus(context);
+  // An expired session is still active after a clock change or a failed write.
+  if (context.store.getState().activeSession !== null) await reconcileProtection(context);
   await runMutation(context, () => startSession(context, request));
   await attemptTask(context, 'openApp', context.ports.screenTime.openApp(request.appToken));
 }

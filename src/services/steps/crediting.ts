@@ -51,7 +51,9 @@ function findRaisedDay(
 
   const steps = Math.floor(reading.steps);
   if (steps <= day.steps) return null;
-  return { ...day, steps, updatedAt: Math.max(day.updatedAt, ports.clock.getNow()) };
+  // After the clock is set back, `reading` can include steps that are dated after now.
+  const updatedAt = Math.max(day.updatedAt, ports.clock.getNow(), reading.endAt - 1);
+  return { ...day, steps, updatedAt };
 }
 
 function applyReadings(database: SqlDatabase, ports: Ports, readings: StepReading[]): AppEvent[] {

@@ -1,4 +1,5 @@
-import { isValidDayTotal } from '../../domain/day';
+import { isValidDayTotal, type DayRecord, type StepReading } from '../../domain/day';
+import { getElapsedInterval } from '../../domain/dayIntervals';
 import { calculateMedian, sumBy } from '../../domain/statistics';
 import { getDateEnd, getDateInterval, shiftDate, type Interval } from '../../domain/time';
 import type { ServiceContext } from '../core/context';
@@ -11,17 +12,41 @@ const USUAL_DAY_SAMPLE_COUNT = 14;
 /** Health Connect refuses reads from more than 30 days before the first grant. */
 const USUAL_DAY_SEARCH_DAY_COUNT = 29;
 
-/** Returns the health total of `interval`. Rejects after a failure or a timeout. */
-export async function readHealthTotal(
+/** Returns the health total of each of `intervals`. Rejects after a failure or a timeout. */
+async function readHealthTotals(
   { health, clock }: Ports,
+  intervals: Interval[],
+  includesPushes: boolean,
+): Promise<number[]> {
+  const queries = [health.readSteps(intervals)];
+  if (includesPushes) queries.push(health.readWheelchairPushes(intervals));
+  const results = await applyTimeout(clock, SENSOR_TIMEOUT_MS, Promise.all(queries));
+  return intervals.map((_, index) => sumBy(results, (readings) => readings[index]?.steps ?? 0));
+}
+
+export async function readHealthTotal(
+  ports: Ports,
   { startAt, endAt }: Interval,
   includesPushes: boolean,
 ): Promise<number> {
   if (startAt === endAt) return 0;
-  const queries = [health.readSteps([{ startAt, endAt }])];
-  if (includesPushes) queries.push(health.readWheelchairPushes([{ startAt, endAt }]));
-  const readings = await applyTimeout(clock, SENSOR_TIMEOUT_MS, Promise.all(queries));
-  return sumBy(readings.flat(), (reading) => reading.steps);
+  const [steps = 0] = await readHealthTotals(ports, [{ startAt, endAt }], includesPushes);
+  return steps;
+}
+
+/** Returns the total of `day`. The reading ends now, unless some of its steps are dated later. */
+export async function readHealthDay(ports: Ports, day: DayRecord): Promise<StepReading> {
+  const { startAt, endAt, includesPushes } = day;
+  const elapsedEndAt = getElapsedInterval(day, ports.clock.getNow()).endAt;
+  if (elapsedEndAt === endAt) {
+    return { startAt, endAt, steps: await readHealthTotal(ports, day, includesPushes) };
+  }
+  const intervals = [
+    { startAt, endAt },
+    { startAt: elapsedEndAt, endAt },
+  ];
+  const [steps = 0, futureSteps] = await readHealthTotals(ports, intervals, includesPushes);
+  return { startAt, endAt: futureSteps === 0 ? elapsedEndAt : endAt, steps };
 }
 
 /** Returns whether the last 7 dates, tracked or not, are empty, as after a denial on iOS. */

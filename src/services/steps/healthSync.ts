@@ -6,7 +6,7 @@ import { getDatabase, updateState, type ServiceContext } from '../core/context';
 import { commitMutation } from '../core/mutation';
 import type { Clock, Ports, SqlDatabase } from '../ports';
 import { creditReadings } from './crediting';
-import { probeHealthEmpty, readHealthTotal } from './healthQueries';
+import { probeHealthEmpty, readHealthDay, readHealthTotal } from './healthQueries';
 
 /** `recent` covers today and yesterday; `full` covers every day that a late sync can raise. */
 export type ReadScope = 'recent' | 'full';
@@ -50,10 +50,7 @@ async function creditHealthDays(
 ): Promise<boolean> {
   const readings: StepReading[] = [];
   try {
-    for (const day of days) {
-      const steps = await readHealthTotal(context.ports, day, day.includesPushes);
-      readings.push({ startAt: day.startAt, endAt: day.endAt, steps });
-    }
+    for (const day of days) readings.push(await readHealthDay(context.ports, day));
   } finally {
     if (readings.length > 0) await creditReadings(context, readings, resetCount);
   }

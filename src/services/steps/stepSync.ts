@@ -1,3 +1,4 @@
+import { getElapsedInterval } from '../../domain/dayIntervals';
 import { listDaysUpTo } from '../../storage/dayRepository';
 import { setTimestamp } from '../../storage/timestampRepository';
 import { attemptTask, getDatabase, type ServiceContext } from '../core/context';
@@ -13,13 +14,10 @@ const MOTION_HISTORY_DAY_COUNT = 8;
 
 async function syncMotionHistory(context: ServiceContext): Promise<void> {
   const { ports, resetCount } = context;
-  const intervals = listDaysUpTo(
-    getDatabase(context),
-    ports.clock.getNow(),
-    MOTION_HISTORY_DAY_COUNT,
-  )
+  const now = ports.clock.getNow();
+  const intervals = listDaysUpTo(getDatabase(context), now, MOTION_HISTORY_DAY_COUNT)
     .filter((day) => day.startAt < day.endAt)
-    .map(({ startAt, endAt }) => ({ startAt, endAt }));
+    .map((day) => getElapsedInterval(day, now));
   const readings = await applyTimeout(
     ports.clock,
     SENSOR_TIMEOUT_MS,
