@@ -3,6 +3,7 @@ const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/c
 const { writeAndroidXmlResource } = require('./writeAndroidXmlResource');
 
 const METADATA_NAME = 'android.app.shortcuts';
+const SHORTCUT_ACTIVITY_CLASS = 'expo.modules.stridejar.links.ShortcutActivity';
 /** Each id is the path of a deep link. Its labels and icon are resources of the native module. */
 const SHORTCUT_IDS = ['today', 'progress', 'session'];
 
@@ -19,7 +20,7 @@ function createShortcut(shortcutId, packageName) {
         'android:action': 'android.intent.action.VIEW',
         'android:data': `stridejar://${shortcutId}`,
         'android:targetPackage': packageName,
-        'android:targetClass': `${packageName}.MainActivity`,
+        'android:targetClass': SHORTCUT_ACTIVITY_CLASS,
       },
     },
   };

@@ -102,7 +102,8 @@ describe('the app manifest', () => {
           {
             $: {
               'android:data': url,
-              'android:targetClass': `${identifiers.bundleId}.MainActivity`,
+              'android:targetPackage': identifiers.bundleId,
+              'android:targetClass': 'expo.modules.stridejar.links.ShortcutActivity',
             },
           },
         ],
@@ -158,6 +159,13 @@ describe('the module manifest', () => {
     });
   });
 
+  it('starts shortcuts outside the task of the main activity', async () => {
+    expect((await readApplication(moduleDirectory)).activity[1].$).toMatchObject({
+      'android:name': 'expo.modules.stridejar.links.ShortcutActivity',
+      'android:taskAffinity': '',
+    });
+  });
+
   it.each([
     'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
     'android.intent.action.VIEW_PERMISSION_USAGE',
@@ -177,7 +185,7 @@ describe('the module manifest', () => {
       /<(?:activity|receiver|service)\s+android:name="expo\.modules\.stridejar\.(.+)"/g;
     const componentClasses = [...manifest.matchAll(componentPattern)].map(([, name]) => name);
 
-    expect(componentClasses).toHaveLength(5);
+    expect(componentClasses).toHaveLength(6);
     expect(declaredClasses).toEqual(expect.arrayContaining(componentClasses));
   });
 });
