@@ -6,7 +6,7 @@ import {
   type RecordResult,
 } from 'react-native-health-connect';
 
-import { MS_PER_HOUR, type Interval } from '../../domain/time';
+import { MS_PER_HOUR, type EpochMs, type Interval } from '../../domain/time';
 import type { CountRecordType } from './healthPermissions';
 
 /** The largest page that Health Connect allows. Each page counts against its rate limit. */
@@ -40,13 +40,27 @@ export function createTotalReader(recordType: CountRecordType): TotalReader {
     return Math.max(aggregateCount - counts.manualCount, 0);
   }
 
+  /**
+   * A refused background read has the same error code as the history limit, so one query in the
+   * readable history must succeed before any part of `interval` counts as empty.
+   */
+  async function readReadableTotal({ endAt }: Interval): Promise<number> {
+    const startAt = getReadableStart();
+    if (endAt > startAt) return readTotal({ startAt, endAt });
+    const timeRangeFilter = createTimeRangeFilter({ startAt, endAt: startAt + MS_PER_HOUR });
+    await aggregateRecord({ recordType, timeRangeFilter });
+    return 0;
+  }
+
   return async (interval) => {
     // A date skipped by travel has an empty interval, which Health Connect rejects.
     if (interval.endAt <= interval.startAt) return 0;
     try {
       return await readTotal(interval);
     } catch (error) {
-      if (isHistoryLimitError(error, interval)) return 0;
+      if (isRefusal(error) && interval.startAt < getReadableStart()) {
+        return readReadableTotal(interval);
+      }
       throw error;
     }
   };
@@ -120,11 +134,15 @@ function createTimeRangeFilter(interval: Interval): ReadRecordsOptions['timeRang
   };
 }
 
-function isHistoryLimitError(error: unknown, interval: Interval): boolean {
-  const queryAgeMs = Date.now() - (interval.startAt - RECORD_LOOKBACK_MS);
-  const isRefused =
-    hasErrorCode(error, 'PERMISSION_ERROR') || hasErrorCode(error, 'ARGUMENT_VALIDATION_ERROR');
-  return isRefused && queryAgeMs > READABLE_HISTORY_MS;
+/** Returns the earliest `startAt` whose record query is certain to be within the history limit. */
+function getReadableStart(): EpochMs {
+  return Date.now() - READABLE_HISTORY_MS + RECORD_LOOKBACK_MS;
+}
+
+function isRefusal(error: unknown): boolean {
+  return (
+    hasErrorCode(error, 'PERMISSION_ERROR') || hasErrorCode(error, 'ARGUMENT_VALIDATION_ERROR')
+  );
 }
 
 function hasErrorCode(error: unknown, code: string): boolean {

@@ -12,6 +12,8 @@ const MAX_SENSOR_LATENCY_MS = 10_000;
 interface CounterSample {
   steps: number;
   receivedAt: EpochMs;
+  /** The first sample of a subscription is 1 even without a step, so it is only the baseline. */
+  isBaseline: boolean;
 }
 
 export function createMotionSource(): MotionSource {
@@ -19,21 +21,28 @@ export function createMotionSource(): MotionSource {
     ...motionPermission,
     start: (today, listener) => {
       let totalSteps = today.steps;
+      let emittedSteps = today.steps;
       let previousSample: CounterSample | null = null;
 
+      function emitTotal(endAt: EpochMs): void {
+        emittedSteps = totalSteps;
+        void listener({ startAt: today.startAt, endAt, steps: totalSteps });
+      }
+
       const subscription = Pedometer.watchStepCount(({ steps }) => {
-        const sample = { steps, receivedAt: Date.now() };
-        // The first sample of a subscription is 1 even without a step, so it is only the baseline.
+        const sample = { steps, receivedAt: Date.now(), isBaseline: previousSample === null };
         if (previousSample !== null) totalSteps += countNewSteps(previousSample, sample);
         previousSample = sample;
       });
-      const timer = setInterval(() => {
-        void listener({ startAt: today.startAt, endAt: Date.now(), steps: totalSteps });
-      }, EMIT_INTERVAL_MS);
+      const timer = setInterval(() => emitTotal(Date.now()), EMIT_INTERVAL_MS);
 
       return () => {
         clearInterval(timer);
         subscription.remove();
+        // No later read can recover the steps since the last emission.
+        if (previousSample !== null && totalSteps > emittedSteps) {
+          emitTotal(previousSample.receivedAt);
+        }
       };
     },
     // Android's step counter keeps no history.
@@ -42,12 +51,13 @@ export function createMotionSource(): MotionSource {
 }
 
 /**
- * After a resume the counter can jump by the steps walked in the background, which the health
- * total already includes. An increase faster than a person can run therefore counts as 0.
+ * Returns 0 for an increase faster than a person can run. The baseline can be stale, and the next
+ * sample then adds steps that the health total already includes. That sample arrives with the next
+ * step, so the idle time since the baseline does not raise its limit.
  */
 function countNewSteps(previous: CounterSample, current: CounterSample): number {
   const newSteps = current.steps - previous.steps;
-  const durationMs = current.receivedAt - previous.receivedAt + MAX_SENSOR_LATENCY_MS;
-  const maxSteps = (durationMs / MS_PER_SECOND) * MAX_STEPS_PER_SECOND;
+  const elapsedMs = previous.isBaseline ? 0 : current.receivedAt - previous.receivedAt;
+  const maxSteps = ((elapsedMs + MAX_SENSOR_LATENCY_MS) / MS_PER_SECOND) * MAX_STEPS_PER_SECOND;
   return newSteps > 0 && newSteps <= maxSteps ? newSteps : 0;
 }

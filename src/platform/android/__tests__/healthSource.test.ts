@@ -172,11 +172,36 @@ describe('readSteps', () => {
   });
 
   it('returns 0 for a day outside the readable history', async () => {
-    healthConnect.aggregateRecord.mockRejectedValue(PERMISSION_ERROR);
+    healthConnect.aggregateRecord.mockRejectedValueOnce(PERMISSION_ERROR);
 
     expect(await createHealthSource().readSteps([FORTY_DAYS_AGO])).toEqual([
       { ...FORTY_DAYS_AGO, steps: 0 },
     ]);
+  });
+
+  it('rejects if the background read of an old day is refused', async () => {
+    healthConnect.aggregateRecord.mockRejectedValue(PERMISSION_ERROR);
+
+    await expect(createHealthSource().readSteps([FORTY_DAYS_AGO])).rejects.toBe(PERMISSION_ERROR);
+  });
+
+  it('returns the readable part of an interval that spans the history limit', async () => {
+    const interval = { startAt: FORTY_DAYS_AGO.startAt, endAt: YESTERDAY.endAt };
+    healthConnect.aggregateRecord
+      .mockRejectedValueOnce(PERMISSION_ERROR)
+      .mockResolvedValueOnce({ COUNT_TOTAL: 9000 });
+
+    expect(await createHealthSource().readSteps([interval])).toEqual([
+      { ...interval, steps: 9000 },
+    ]);
+    expect(healthConnect.aggregateRecord).toHaveBeenLastCalledWith({
+      recordType: 'Steps',
+      timeRangeFilter: {
+        operator: 'between',
+        startTime: '2026-12-09T13:00:00.000Z',
+        endTime: '2027-01-07T05:00:00.000Z',
+      },
+    });
   });
 
   it('rejects at the first rate-limited aggregate', async () => {

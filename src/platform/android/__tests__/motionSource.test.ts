@@ -46,12 +46,38 @@ it.each([
 it('counts one minute of steps that arrive as a batch', () => {
   const { listener, emitSample } = startMotionSource();
   emitSample({ steps: 1 });
+  emitSample({ steps: 2 });
   jest.advanceTimersByTime(60_000);
 
   emitSample({ steps: 121 });
   jest.advanceTimersByTime(5000);
 
   expect(listener).toHaveBeenLastCalledWith(expect.objectContaining({ steps: 520 }));
+});
+
+it('ignores a jump from a stale baseline after ten idle minutes', () => {
+  const { listener, emitSample } = startMotionSource();
+  emitSample({ steps: 1 });
+  jest.advanceTimersByTime(600_000);
+
+  emitSample({ steps: 2001 });
+  jest.advanceTimersByTime(5000);
+
+  expect(listener).toHaveBeenLastCalledWith(expect.objectContaining({ steps: 400 }));
+});
+
+it('emits the steps since the last emission on unsubscribe', () => {
+  const { listener, emitSample, unsubscribe } = startMotionSource();
+  emitSample({ steps: 1 });
+  jest.advanceTimersByTime(3000);
+  emitSample({ steps: 7 });
+  jest.advanceTimersByTime(1000);
+
+  unsubscribe();
+
+  expect(listener.mock.calls).toEqual([
+    [{ startAt: TODAY.startAt, endAt: NOW + 3000, steps: 406 }],
+  ]);
 });
 
 it('releases the sensor and the timer on unsubscribe', () => {
