@@ -6,7 +6,7 @@ export function createProgressStrings({ formatCount, formatNumber, selectPlural 
     share: 'Share your progress',
     rangeLabel: 'Period',
     milestoneMet: 'Milestone met',
-    averageSteps: 'Average steps per day',
+    averageSteps: 'Average steps',
     bestStreak: 'Best streak',
     minutesEarned: 'Minutes earned',
     minutesSpent: 'Minutes spent',

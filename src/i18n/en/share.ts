@@ -24,7 +24,7 @@ export function createShareStrings({ formatNumber, selectPlural, isAndroid }: St
         : 'Get Stridejar on the App Store',
       qrCodeLabel: 'QR code for the store link',
       percent: (percent: number) => `${formatNumber(percent)}%`,
-      // Each caption follows a large number, and has room for two lines of 18 characters.
+      // Each caption follows a large number, and has room for two lines of 16 characters.
       stepsCaption: (steps: number) => selectPlural(steps, 'step today', 'steps today'),
       streakCaption: (dayCount: number) => selectPlural(dayCount, 'day streak', 'day streak'),
       minutesCaption: (minutes: number) =>

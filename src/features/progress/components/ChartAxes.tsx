@@ -6,8 +6,7 @@ import { AppText } from '../../../shared/components/AppText';
 import { useI18n } from '../../../shared/hooks/useI18n';
 
 const DAYS_PER_WEEK = 7;
-/** Twice the 10 pt that BarChart leaves above its top rule, which centers each label on its rule. */
-const LABEL_HEIGHT = 20;
+export const AXIS_LABEL_HEIGHT = 20;
 
 /** Has a fixed size, like the plot. The day list shows the same values in scalable text. */
 function AxisLabel({ style, children }: TextProps): ReactElement {
@@ -31,7 +30,7 @@ interface StepAxisProps {
 export function StepAxis({ ticks, plotHeight }: StepAxisProps): ReactElement {
   const { formatNumber } = useI18n();
   return (
-    <View style={[styles.stepAxis, { height: plotHeight + LABEL_HEIGHT }]}>
+    <View style={[styles.stepAxis, { height: plotHeight + AXIS_LABEL_HEIGHT }]}>
       {ticks.map((steps) => (
         <AxisLabel key={steps}>{formatNumber(steps)}</AxisLabel>
       ))}
@@ -58,7 +57,7 @@ export function DateAxis({ dates }: { dates: LocalDate[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: 11, lineHeight: LABEL_HEIGHT },
+  label: { fontSize: 11, lineHeight: AXIS_LABEL_HEIGHT },
   stepAxis: {
     flexDirection: 'column-reverse',
     alignItems: 'flex-end',

@@ -9,7 +9,7 @@ import { useI18n } from '../../../shared/hooks/useI18n';
 import { useTheme } from '../../../shared/hooks/useTheme';
 import { spacing } from '../../../shared/theme';
 import { calculateBarLayout, calculateStepAxis } from '../chartLayout';
-import { DateAxis, StepAxis } from './ChartAxes';
+import { AXIS_LABEL_HEIGHT, DateAxis, StepAxis } from './ChartAxes';
 
 export const MILESTONE_LINE = { thickness: 1.5, dashWidth: 4, dashGap: 4 } as const;
 const PLOT_HEIGHT = 168;
@@ -51,7 +51,7 @@ export function StepChart({ days, dates }: StepChartProps): ReactElement {
         style={styles.plot}
         onLayout={(event) => setPlotWidth(event.nativeEvent.layout.width)}
       >
-        <View style={styles.bars}>
+        <View style={[styles.bars, { paddingLeft: gapWidth / 2 }]}>
           {plotWidth > 0 && (
             <BarChart
               data={bars}
@@ -61,7 +61,7 @@ export function StepChart({ days, dates }: StepChartProps): ReactElement {
               noOfSections={ticks.length - 1}
               barWidth={barWidth}
               spacing={gapWidth}
-              initialSpacing={gapWidth / 2}
+              initialSpacing={0}
               endSpacing={0}
               barBorderTopLeftRadius={barWidth / 4}
               barBorderTopRightRadius={barWidth / 4}
@@ -94,5 +94,6 @@ export function StepChart({ days, dates }: StepChartProps): ReactElement {
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-only' },
   plot: { flex: 1 },
-  bars: { height: PLOT_HEIGHT + spacing.lg, overflow: 'hidden' },
+  // The top padding centers each rule on its StepAxis label.
+  bars: { height: PLOT_HEIGHT + spacing.lg, paddingTop: AXIS_LABEL_HEIGHT / 2, overflow: 'hidden' },
 });

@@ -9,8 +9,8 @@ import { CardText } from './CardText';
 
 /** All dimensions are in image pixels. */
 const TILE_GAP = 20;
-const STACKED_TILE = { padding: 40, gap: 28, iconSize: 64, maxValueSize: 84, captionSize: 38 };
-const COLUMN_TILE = { padding: 26, gap: 12, iconSize: 40, maxValueSize: 64, captionSize: 26 };
+const STACKED_TILE = { padding: 40, gap: 28, iconSize: 64, maxValueSize: 84, captionSize: 42 };
+const COLUMN_TILE = { padding: 26, gap: 12, iconSize: 40, maxValueSize: 64, captionSize: 28 };
 
 interface SecondaryStatsProps {
   stats: CardStat[];
@@ -61,7 +61,7 @@ export function SecondaryStats({
           <CardText
             size={tile.captionSize * scale}
             color={palette.secondaryText}
-            style={isStacked && styles.trailingCaption}
+            style={isStacked && styles.fill}
           >
             {caption}
           </CardText>
@@ -74,5 +74,4 @@ export function SecondaryStats({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  trailingCaption: { flex: 1, textAlign: 'right' },
 });
