@@ -53,6 +53,20 @@ describe('authorize', () => {
     expect(await authorization).toBe('granted');
   });
 
+  it('waits for a service that is still binding when the user returns', async () => {
+    const authorization = guard.authorize();
+    await jest.advanceTimersByTimeAsync(0);
+    const [, emitAppState] = addAppStateListener.mock.lastCall!;
+    nativeModule.getAuthorizationStatus
+      .mockResolvedValueOnce('unknown')
+      .mockResolvedValue('granted');
+
+    emitAppState('active');
+    await jest.advanceTimersByTimeAsync(3100);
+
+    expect(await authorization).toBe('granted');
+  });
+
   it('rejects and removes its listener if the settings cannot be opened', async () => {
     nativeModule.openAccessibilitySettings.mockRejectedValue(new Error('No Activity found'));
 
