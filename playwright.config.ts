@@ -3,12 +3,14 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
+const environment: Record<string, string | undefined> = process.env;
+
 const PREVIEW_URL = 'http://localhost:8081';
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns undefined if there is none, which selects Playwright's own Chromium. */
 function findChromiumPath(): string | undefined {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories = (environment.PATH ?? '').split(path.delimiter);
   return CHROMIUM_COMMANDS.flatMap((command) =>
     directories.map((directory) => path.join(directory, command)),
   ).find((candidatePath) => existsSync(candidatePath));
@@ -17,7 +19,7 @@ function findChromiumPath(): string | undefined {
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
-  forbidOnly: process.env.CI !== undefined,
+  forbidOnly: environment.CI !== undefined,
   workers: 1,
   reporter: 'list',
   // The first page load waits for Metro to bundle the app.
@@ -30,7 +32,7 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'America/New_York',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromiumPath() },
+    launchOptions: { executablePath: environment.CHROMIUM_PATH ?? findChromiumPath() },
   },
   webServer: {
     command: 'npm run dev',

@@ -19,7 +19,6 @@ export class SqlJsDatabaseFile implements DatabaseFile {
     return {
       execSync: (sql) => void this.getDatabase().exec(sql),
       runSync: (sql, parameters) => void this.queryRows(sql, parameters),
-      // eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- Row describes the columns of sql.
       getFirstSync: <Row>(sql: string, parameters: SqlValue[]) =>
         this.queryRows<Row>(sql, parameters, 1)[0] ?? null,
       getAllSync: (sql, parameters) => this.queryRows(sql, parameters),

@@ -13,9 +13,11 @@ import { findPreviewApp } from './previewApps';
 import { createNewPhoneState, createPreviewDevice, setDialogAnswer } from './previewDevice';
 
 const WALKING_STEPS_PER_SECOND = 5;
+const PAINT_DELAY_MS = 100;
 
 export type PhoneScreen =
-  { name: 'stridejar' | 'home' | 'systemSettings' } | { name: 'otherApp'; app: InstalledApp };
+  | { name: 'stridejar' | 'home' | 'systemSettings' | 'loadingHistory' }
+  | { name: 'otherApp'; app: InstalledApp };
 
 /** Runs a fake device in real time, saves it, and tracks what its screen shows. */
 export class Simulator {
@@ -59,8 +61,7 @@ export class Simulator {
         for (const { message, cause } of this.device.logger.entries.splice(0)) {
           console.warn(message, cause);
         }
-        this.version += 1;
-        return this.listeners.emit();
+        return this.notifySubscribers();
       })
       .catch(console.error);
     return this.actionQueue;
@@ -129,6 +130,10 @@ export class Simulator {
   async loadDemoHistory(): Promise<void> {
     const { now, timeZone, platform } = this.device.state;
     this.replaceDevice(createDeviceState({ now, timeZone, platform }));
+    this.screen = { name: 'loadingHistory' };
+    await this.notifySubscribers();
+    // The replay blocks the thread for seconds, so the loading screen has to be painted first.
+    await new Promise((resolve) => setTimeout(resolve, PAINT_DELAY_MS));
     await replayDemoHistory(this.device);
     await this.openStridejar();
   }
@@ -166,6 +171,11 @@ export class Simulator {
     this.lastTickAt += elapsedMs;
     if (this.isWalking) this.device.recordSteps(WALKING_STEPS_PER_SECOND);
     await this.device.clock.advanceTime(Math.max(0, elapsedMs));
+  }
+
+  private notifySubscribers(): Promise<void> {
+    this.version += 1;
+    return this.listeners.emit();
   }
 
   private saveDevice(): void {

@@ -16,8 +16,8 @@ const PERMISSIONS: { kind: PermissionKind; label: string }[] = [
 
 const STATUS_OPTIONS: { value: PermissionStatus; label: string }[] = [
   { value: 'notRequested', label: 'Not asked' },
-  { value: 'granted', label: 'Allowed' },
-  { value: 'denied', label: 'Denied' },
+  { value: 'granted', label: 'On' },
+  { value: 'denied', label: 'Off' },
   { value: 'permanentlyDenied', label: 'Never' },
 ];
 

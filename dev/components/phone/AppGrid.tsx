@@ -52,7 +52,7 @@ export function AppGrid(): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
-  app: { width: '20%', alignItems: 'center' },
+  app: { width: '20%', minWidth: 64, alignItems: 'center' },
   icon: { width: ICON_SIZE, height: ICON_SIZE, borderRadius: ICON_SIZE / 4 },
   lock: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   name: { fontSize: 10, lineHeight: 20 },

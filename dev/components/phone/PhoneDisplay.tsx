@@ -2,11 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { App } from '../../../App';
+import { JarMark } from '../../../src/shared/components/JarMark';
 import type { PlatformComponents } from '../../../src/shared/platformComponents';
 import { useSimulator } from '../../simulator/useSimulator';
 import { AppLabel } from '../../standIns/AppLabel';
 import { TimePicker } from '../../standIns/TimePicker';
 import { BlockScreen } from './BlockScreen';
+import { CenteredMessage } from './CenteredMessage';
 import { HomeScreen } from './HomeScreen';
 import { OtherAppScreen } from './OtherAppScreen';
 import { SystemSettingsScreen } from './SystemSettingsScreen';
@@ -28,6 +30,11 @@ export function PhoneDisplay(): ReactElement {
         <View style={StyleSheet.absoluteFill}>
           {screen.name === 'home' && <HomeScreen />}
           {screen.name === 'systemSettings' && <SystemSettingsScreen />}
+          {screen.name === 'loadingHistory' && (
+            <CenteredMessage title="Walking for 90 days" message="This takes a few seconds.">
+              <JarMark size={112} />
+            </CenteredMessage>
+          )}
           {screen.name === 'otherApp' &&
             (device.screenTime.isBlocked(screen.app.token) ? (
               <BlockScreen app={screen.app} />
