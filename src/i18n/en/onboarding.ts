@@ -8,7 +8,7 @@ export function createOnboardingStrings({ formatCount, isAndroid }: StringContex
       privacy: { title: 'Keep it to yourself', body: 'No account. It all stays on this phone.' },
       getStarted: 'Get started',
       restoreBackup: 'Restore a backup',
-      restoreFailedTitle: 'That file was not restored',
+      restoreFailedTitle: 'Nothing was restored',
       restoredTitle: 'Backup restored',
       restoredBody: (minutes: number) =>
         `You have ${formatCount(minutes, 'minute', 'minutes')} in your jar. Finish the setup, then choose your apps again.`,
@@ -18,8 +18,8 @@ export function createOnboardingStrings({ formatCount, isAndroid }: StringContex
       health: {
         title: 'Make every step count',
         body: isAndroid
-          ? 'Stridejar reads your steps from Health Connect, including those from your watch once it syncs.'
-          : 'Stridejar reads your steps from Apple Health, including those from your watch once it syncs.',
+          ? 'Stridejar reads your steps from Health Connect, including those from your watch.'
+          : 'Stridejar reads your steps from Apple Health, including those from your watch.',
         privacyNote: 'Stridejar only reads your count. It never changes your health data.',
       },
       motion: {
@@ -36,7 +36,7 @@ export function createOnboardingStrings({ formatCount, isAndroid }: StringContex
           : 'With Screen Time access, Stridejar blocks the apps you choose until you spend minutes on them.',
         privacyNote: isAndroid
           ? 'Stridejar only checks which app is open. It never reads what you see or type.'
-          : 'Stridejar never sees what you do in your apps.',
+          : 'Your choices stay on this phone. Stridejar never sees what you do in your apps.',
       },
     },
     grant: 'Grant',

@@ -41,14 +41,14 @@ export function createSettingsStrings({ formatCount, isAndroid }: StringContext)
     data: {
       title: 'Your data',
       exportBackup: 'Export a backup',
-      exportBackupHint: 'Restore it when you set up a new phone.',
+      exportBackupHint: 'For moving to a new phone.',
       exportHistory: 'Export daily history',
       exportHistoryHint: 'A CSV file for spreadsheets.',
     },
     reset: {
       action: 'Reset all data',
       title: 'Reset all data?',
-      body: 'This erases your minutes, history, rule and settings, and unblocks all your apps. It can’t be undone, so export a backup first if you may want them back.',
+      body: 'This erases your minutes, history, rule and settings, and unblocks all your apps. It can’t be undone. To keep a copy, export a backup first.',
       confirm: 'Erase everything',
     },
     version: (version: string) => `Stridejar ${version}`,

@@ -81,7 +81,7 @@ describe('Restore a backup', () => {
 
     await advanceTime(device, 60_000);
 
-    expect(screen.getByText('That file was not restored')).toBeOnTheScreen();
+    expect(screen.getByText('Nothing was restored')).toBeOnTheScreen();
   });
 
   it('removes the error when a second file restores', async () => {
@@ -91,7 +91,7 @@ describe('Restore a backup', () => {
     await pressButton(device, 'Restore a backup');
 
     expect(screen.getByText('Backup restored')).toBeOnTheScreen();
-    expect(screen.queryByText('That file was not restored')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Nothing was restored')).not.toBeOnTheScreen();
   });
 
   it('shows no error when the document picker is cancelled', async () => {
@@ -100,7 +100,7 @@ describe('Restore a backup', () => {
 
     await pressButton(device, 'Restore a backup');
 
-    expect(screen.queryByText('That file was not restored')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Nothing was restored')).not.toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Get started' })).toBeEnabled();
   });
 });

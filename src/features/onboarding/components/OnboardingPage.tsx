@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../shared/components/AppText';
 import { spacing } from '../../../shared/theme';
 import { IllustrationFrame } from './IllustrationFrame';
+
+/** Keeps the illustration at the same position on pages with different amounts of text. */
+const MIN_CONTENT_HEIGHT_FRACTION = 0.6;
 
 interface OnboardingPageProps {
   illustration: ReactNode;
@@ -20,24 +23,29 @@ export function OnboardingPage({
   description,
   children,
 }: OnboardingPageProps): ReactElement {
+  const minHeight = useWindowDimensions().height * MIN_CONTENT_HEIGHT_FRACTION;
   return (
     <View style={styles.page}>
-      <IllustrationFrame>{illustration}</IllustrationFrame>
-      <View style={styles.introduction}>
-        <AppText role="heading" variant={titleVariant} align="center">
-          {title}
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          {description}
-        </AppText>
+      <View style={[styles.content, { minHeight }]}>
+        <IllustrationFrame>{illustration}</IllustrationFrame>
+        {/* A keyboard can only scroll a page that has a focusable element. */}
+        <View tabIndex={0} style={styles.introduction}>
+          <AppText role="heading" variant={titleVariant} align="center">
+            {title}
+          </AppText>
+          <AppText color="textSecondary" align="center">
+            {description}
+          </AppText>
+        </View>
+        <View style={styles.details}>{children}</View>
       </View>
-      <View style={styles.details}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, paddingTop: spacing.sm },
+  page: { flexGrow: 1, justifyContent: 'center' },
+  content: { gap: spacing.xl, paddingTop: spacing.sm },
   introduction: { gap: spacing.sm, paddingHorizontal: spacing.sm },
   details: { gap: spacing.md },
 });

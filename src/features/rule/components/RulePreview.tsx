@@ -10,25 +10,27 @@ import { useUsualDaySteps } from '../hooks/useUsualDaySteps';
 
 const PREVIEW_STEPS = 500;
 const FULL_JAR_MINUTES = 45;
+const NO_BREAK_SPACE = '\u00A0';
 
 export function RulePreview({ rate }: { rate: ExchangeRate }): ReactElement {
   const { strings, formatDuration } = useI18n();
   const usualDaySteps = useUsualDaySteps();
   const previewMinutes = calculateCredit(PREVIEW_STEPS, rate).minutes;
 
+  function formatEarnedTime(steps: number): string {
+    return formatDuration(calculateCredit(steps, rate).minutes).replaceAll(' ', NO_BREAK_SPACE);
+  }
+
   return (
     <View accessible aria-live="polite" style={styles.preview}>
       <JarMark size={44} fillLevel={Math.min(previewMinutes / FULL_JAR_MINUTES, 1)} />
       <View style={styles.textColumn}>
         <AppText variant="bodyStrong">
-          {strings.rule.preview(PREVIEW_STEPS, formatDuration(previewMinutes))}
+          {strings.rule.preview(PREVIEW_STEPS, formatEarnedTime(PREVIEW_STEPS))}
         </AppText>
         {usualDaySteps !== null && (
           <AppText variant="caption" color="textSecondary">
-            {strings.rule.usualDay(
-              usualDaySteps,
-              formatDuration(calculateCredit(usualDaySteps, rate).minutes),
-            )}
+            {strings.rule.usualDay(usualDaySteps, formatEarnedTime(usualDaySteps))}
           </AppText>
         )}
       </View>

@@ -31,8 +31,9 @@ export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>): React
           {privacy.summary}
         </AppText>
       </View>
+      {/* The cards are focusable so that a keyboard can scroll to each. */}
       {TOPICS.map(({ name, icon }) => (
-        <Card key={name}>
+        <Card key={name} tabIndex={0}>
           <View style={styles.topicHeader}>
             <IconTile icon={icon} />
             <AppText role="heading" variant="headline" style={styles.topicTitle}>
