@@ -71,7 +71,7 @@ interface DisclosureItemProps {
 
 function DisclosureItem({ icon, title, message }: DisclosureItemProps): ReactElement {
   return (
-    <View accessible style={styles.item}>
+    <View accessible tabIndex={0} style={styles.item}>
       <IconTile icon={icon} />
       <View style={styles.itemText}>
         <AppText variant="bodyStrong">{title}</AppText>

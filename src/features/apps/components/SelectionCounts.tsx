@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ProtectionSelection } from '../../../domain/selection';
 import { selectIsAuthorizationLost } from '../../../services/selectors';
@@ -11,7 +11,8 @@ import { useAppState } from '../../../shared/hooks/useAppState';
 import { useI18n } from '../../../shared/hooks/useI18n';
 import { spacing } from '../../../shared/theme';
 
-const MIN_CARD_WIDTH = 132;
+/** Two cards fit a 320 pt screen. A wider label wraps them into a column. */
+const MIN_CONTENT_WIDTH = 104;
 
 export function SelectionCounts({ selection }: { selection: ProtectionSelection }): ReactElement {
   const { appCount, categoryCount } = selection;
@@ -46,14 +47,14 @@ interface CountCardProps {
 
 function CountCard({ icon, count, label }: CountCardProps): ReactElement {
   const countText = useI18n().formatNumber(count);
-  const { fontScale } = useWindowDimensions();
 
   return (
     <Card
       accessible
+      tabIndex={0}
       role="group"
       aria-label={`${countText} ${label}`}
-      style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
+      style={styles.card}
     >
       <View style={styles.figureRow}>
         <AppText variant="largeTitle">{countText}</AppText>
@@ -69,5 +70,10 @@ function CountCard({ icon, count, label }: CountCardProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   card: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
-  figureRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  figureRow: {
+    minWidth: MIN_CONTENT_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

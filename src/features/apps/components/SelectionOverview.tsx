@@ -16,6 +16,7 @@ export function SelectionOverview({ selection }: { selection: ProtectionSelectio
   return (
     <>
       <SelectionCounts selection={selection} />
+      <Notice message={apps.note} />
       {appTokens.length > 0 && (
         <>
           <SectionLabel>{apps.listTitle}</SectionLabel>
@@ -28,7 +29,6 @@ export function SelectionOverview({ selection }: { selection: ProtectionSelectio
           </RowGroup>
         </>
       )}
-      <Notice message={apps.note} />
     </>
   );
 }

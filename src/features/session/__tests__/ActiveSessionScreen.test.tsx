@@ -60,11 +60,12 @@ describe('ActiveSessionScreen', () => {
     expect(screen.getByText(/^Less than a minute left/)).toBeOnTheScreen();
   });
 
-  it('returns to Today when the session expires', async () => {
+  it('shows a toast and returns to Today when the session expires', async () => {
     const { device } = await setUpActiveSession();
 
     await advanceTime(device, 600_000);
 
+    expect(screen.getByText('Session ended.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Hide' })).not.toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Start session' })).toBeOnTheScreen();
   });

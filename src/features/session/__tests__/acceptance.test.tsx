@@ -75,6 +75,7 @@ describe('Acceptance: End Early refunds unused minutes', () => {
 
     await pressButton(device, 'End Early');
 
+    expect(screen.getByText('Session ended. 6 minutes are back in your jar.')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^6 minutes in your jar/)).toBeOnTheScreen();
   });
 });

@@ -31,7 +31,7 @@ export function Countdown({ minutesBooked }: { minutesBooked: number }): ReactEl
   }, [isExpired, reconcileProtection, runAction]);
 
   return (
-    <View accessible role="timer" aria-label={label} style={styles.container}>
+    <View accessible tabIndex={0} role="timer" aria-label={label} style={styles.container}>
       <CountdownRing remainingFraction={remainingSeconds / (minutesBooked * SECONDS_PER_MINUTE)}>
         <CountdownDigits text={formatCountdown(remainingSeconds)} />
         <AppText color="textSecondary" maxFontSizeMultiplier={END_TIME_MAX_FONT_SCALE}>
