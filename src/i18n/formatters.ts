@@ -26,6 +26,11 @@ export interface Formatters {
   formatLocalTime: (time: LocalTime) => string;
 }
 
+/** Intl emits U+202F in French numbers and before AM/PM, and Poppins has no glyph for it. */
+function replaceNarrowSpaces(text: string): string {
+  return text.replace(/\u202F/g, '\u00A0');
+}
+
 export function createFormatters({ localeTag, uses24HourClock, timeZone }: AppLocale): Formatters {
   const numberFormat = new Intl.NumberFormat(localeTag);
   // Constructing an Intl.DateTimeFormat takes milliseconds on Hermes.
@@ -38,11 +43,11 @@ export function createFormatters({ localeTag, uses24HourClock, timeZone }: AppLo
     const cacheKey = JSON.stringify(options);
     const format = dateTimeFormats.get(cacheKey) ?? new Intl.DateTimeFormat(localeTag, options);
     dateTimeFormats.set(cacheKey, format);
-    return format.format(instant);
+    return replaceNarrowSpaces(format.format(instant));
   }
 
   return {
-    formatNumber: (value) => numberFormat.format(value),
+    formatNumber: (value) => replaceNarrowSpaces(numberFormat.format(value)),
     formatDate: (date, style) =>
       formatInstant(Date.parse(`${date}T00:00:00Z`), { ...DATE_STYLES[style], timeZone: 'UTC' }),
     formatTime: (instant) => formatInstant(instant, { ...timeOptions, timeZone }),

@@ -1,0 +1,13 @@
+import type { Strings } from '../en';
+import type { StringContext } from '../stringContext';
+
+export function createPermissionStrings({ isAndroid }: StringContext): Strings['permissions'] {
+  return {
+    names: {
+      health: isAndroid ? 'Salud conectada' : 'Salud',
+      motion: isAndroid ? 'Actividad física' : 'Movimiento y forma física',
+      screenTime: isAndroid ? 'Accesibilidad' : 'Tiempo de uso',
+      notifications: 'Notificaciones',
+    },
+  };
+}

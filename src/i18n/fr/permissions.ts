@@ -1,0 +1,13 @@
+import type { Strings } from '../en';
+import type { StringContext } from '../stringContext';
+
+export function createPermissionStrings({ isAndroid }: StringContext): Strings['permissions'] {
+  return {
+    names: {
+      health: isAndroid ? 'Santé Connect' : 'Santé',
+      motion: isAndroid ? 'Activité physique' : 'Mouvements et forme',
+      screenTime: isAndroid ? 'Accessibilité' : 'Temps d’écran',
+      notifications: 'Notifications',
+    },
+  };
+}
