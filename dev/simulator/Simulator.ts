@@ -10,7 +10,12 @@ import { ListenerSet } from '../fakes/ListenerSet';
 import type { PreviewHost } from '../host/previewHost';
 import { replayDemoHistory } from './demoHistory';
 import { findPreviewApp } from './previewApps';
-import { createNewPhoneState, createPreviewDevice, setDialogAnswer } from './previewDevice';
+import {
+  cancelAppDialogs,
+  createNewPhoneState,
+  createPreviewDevice,
+  setDialogAnswer,
+} from './previewDevice';
 
 const WALKING_STEPS_PER_SECOND = 5;
 const PAINT_DELAY_MS = 100;
@@ -79,6 +84,7 @@ export class Simulator {
 
   closeStridejar(): void {
     this.device.killApp();
+    cancelAppDialogs();
     this.app = null;
     if (this.screen.name === 'stridejar') this.screen = { name: 'home' };
   }

@@ -1,8 +1,11 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
 import type { PhonePlatform } from '../../src/domain/platform';
-import { presentAppPicker } from '../../src/features/apps/appPickerRequest';
-import { presentAccessibilityDisclosure } from '../../src/features/apps/disclosureRequest';
+import { appPickerChannel, presentAppPicker } from '../../src/features/apps/appPickerRequest';
+import {
+  disclosureChannel,
+  presentAccessibilityDisclosure,
+} from '../../src/features/apps/disclosureRequest';
 import { createDeviceState, type DeviceState } from '../fakes/deviceState';
 import { FakeDevice } from '../fakes/FakeDevice';
 import type { PreviewHost } from '../host/previewHost';
@@ -46,4 +49,10 @@ export function setDialogAnswer(device: FakeDevice, isDenied: boolean): void {
   for (const source of [motion, reminders]) {
     source.setRequestResult(isDenied ? 'permanentlyDenied' : 'granted');
   }
+}
+
+/** The dialog requests are module state, which outlives a simulated process kill. */
+export function cancelAppDialogs(): void {
+  appPickerChannel.requestStore.getState()?.resolve(null);
+  disclosureChannel.requestStore.getState()?.resolve(false);
 }
