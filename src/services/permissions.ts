@@ -35,9 +35,11 @@ export function setPermissionStatus(
 }
 
 async function readPermissionStatus(context: ServiceContext, kind: PermissionKind): Promise<void> {
+  const previousStatus = context.store.getState().permissions[kind];
   const status = await getPermissionSource(context.ports, kind).getPermissionStatus();
-  // A change event can deliver the known status before this reply arrives.
-  if (status !== 'unknown') setPermissionStatus(context, kind, status);
+  // A change event can deliver a newer status before this reply arrives.
+  const isStale = context.store.getState().permissions[kind] !== previousStatus;
+  if (status !== 'unknown' && !isStale) setPermissionStatus(context, kind, status);
 }
 
 /** Reads the status of every permission. A failed read keeps the previous status. */

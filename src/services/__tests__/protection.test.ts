@@ -141,6 +141,14 @@ describe('authorization', () => {
     expect(await error).toMatchObject({ code: 'not_authorized' });
   });
 
+  it('keeps a revocation that arrives while the status is being read', async () => {
+    const { device, app } = await setUpProtection();
+
+    await Promise.all([app.refreshSteps(), device.screenTime.revokeAuthorization()]);
+
+    expect(getState(device).permissions.screenTime).toBe('denied');
+  });
+
   it('voids the iOS tokens before a new grant if the write at revocation failed', async () => {
     const { device, app } = await setUpProtection();
     device.failNextCall('database.runSync');
