@@ -15,7 +15,7 @@ interface PrimaryStatProps {
 }
 
 export function PrimaryStat({ stat, isEnlarged, palette, scale }: PrimaryStatProps): ReactElement {
-  const valueSize = fitFontSize(stat.value, CARD_CONTENT_WIDTH_PX, isEnlarged ? 380 : 230) * scale;
+  const valueSize = fitFontSize(stat.value, CARD_CONTENT_WIDTH_PX, isEnlarged ? 320 : 230) * scale;
   const captionSize = (isEnlarged ? 64 : 52) * scale;
 
   return (
