@@ -1,18 +1,12 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/__tests__/**', 'e2e/**'];
-const FEATURES = [
-  'onboarding',
-  'rule',
-  'today',
-  'apps',
-  'session',
-  'progress',
-  'share',
-  'settings',
-];
+const FEATURES = readdirSync(join(__dirname, 'src/features'));
 
 /** Maps each directory of src/ to the other directories of src/ that it may import. */
 const ALLOWED_LAYER_IMPORTS = {
@@ -37,8 +31,12 @@ const importZones = [
     from: './src',
     except: [layer, ...allowedImports].map((path) => `./${path}`),
   })),
-  { target: ['./src', './modules', './App.tsx', './index.ts'], from: './dev' },
-  { target: ['./App.tsx', './dev'], from: './src/platform' },
+  {
+    target: ['./src', './modules', './App.tsx', './index.ts'],
+    from: ['./dev', './bench', './e2e', './scripts'],
+  },
+  { target: ['./src', './modules'], from: ['./App.tsx', './index.ts'] },
+  { target: ['./App.tsx', './dev', './bench', './modules'], from: './src/platform' },
   { target: ['./src/!(platform)/**', './App.tsx', './dev/**'], from: './modules' },
 ];
 
@@ -76,8 +74,9 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              regex: '^(@?react|@?expo|zustand$)',
-              message: 'This layer runs in plain Node.',
+              regex: '^(?!\\.|date-fns/|zod/v3$|zustand/vanilla$)',
+              message:
+                'This layer runs in Node and Hermes: import only date-fns/*, zod/v3 and zustand/vanilla.',
             },
           ],
         },
