@@ -34,10 +34,10 @@ export function createMotionSource(): MotionSource {
         if (previousSample !== null) totalSteps += countNewSteps(previousSample, sample);
         previousSample = sample;
       });
-      const timer = setInterval(() => emitTotal(Date.now()), EMIT_INTERVAL_MS);
+      const timerId = setInterval(() => emitTotal(Date.now()), EMIT_INTERVAL_MS);
 
       return () => {
-        clearInterval(timer);
+        clearInterval(timerId);
         subscription.remove();
         // No later read can recover the steps since the last emission.
         if (previousSample !== null && totalSteps > emittedSteps) {
