@@ -1,12 +1,5 @@
-import { DEFAULT_RULE_VALUES } from '../../../src/domain/walkingRule';
+import { setUpTracking } from '../../../src/services/__tests__/setUp';
 import { createFakeDevice } from '../createFakeDevice';
-
-async function setUpTracking() {
-  const device = await createFakeDevice();
-  const app = await device.launchApp();
-  await app.saveRule(DEFAULT_RULE_VALUES);
-  return { device, app };
-}
 
 describe('FakeDevice', () => {
   it('delivers recorded steps at the next 5-second motion tick', async () => {

@@ -1,17 +1,45 @@
 import type { FakeDevice } from '../../../dev/fakes/createFakeDevice';
+import { listDays } from '../../storage/dayRepository';
 import {
   DAY_MS,
   getState,
   HOUR_MS,
   MINUTE_MS,
+  recordAndRefresh,
   SECOND_MS,
   setUpActiveSession,
   setUpTracking,
+  shiftWallClock,
 } from './setUp';
 
-function shiftWallClock({ clock }: FakeDevice, deltaMs: number) {
-  clock.setWallClock(clock.getNow() + deltaMs);
-}
+describe('tracked days after a clock change', () => {
+  it('deletes the empty days of a clock that was set ahead', async () => {
+    const { device } = await setUpTracking();
+    await recordAndRefresh(device, 500);
+    const correctNow = device.clock.getNow();
+    device.clock.setWallClock(correctNow + 365 * DAY_MS);
+    await device.launchApp();
+    device.clock.setWallClock(correctNow + HOUR_MS);
+
+    await recordAndRefresh(device, 100);
+
+    expect(getState(device).balanceMinutes).toBe(30);
+    expect(listDays(device.database)).toHaveLength(1);
+  });
+
+  it('credits nothing while the date precedes the first tracked day', async () => {
+    const { device } = await setUpTracking();
+    shiftWallClock(device, -2 * DAY_MS);
+
+    await recordAndRefresh(device, 500);
+
+    expect(getState(device)).toMatchObject({
+      isClockBeforeFirstDay: true,
+      balanceMinutes: 0,
+      today: { steps: 0 },
+    });
+  });
+});
 
 describe('steps after a clock change', () => {
   it.each([

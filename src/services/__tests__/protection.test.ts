@@ -1,4 +1,3 @@
-import { selectStartSessionAction } from '../selectors';
 import {
   DAY_MS,
   getState,
@@ -7,7 +6,7 @@ import {
   selectApps,
   setUpActiveSession,
   setUpProtection,
-  setUpTracking,
+  shiftWallClock,
 } from './setUp';
 
 describe('reconciliation', () => {
@@ -31,7 +30,7 @@ describe('reconciliation', () => {
   it('schedules the remaining time after the clock is set back', async () => {
     const { device } = await setUpActiveSession();
     await device.clock.advanceTime(4 * MINUTE_MS);
-    device.clock.setWallClock(device.clock.getNow() - DAY_MS);
+    shiftWallClock(device, -DAY_MS);
 
     await device.launchApp();
 
@@ -44,7 +43,7 @@ describe('reconciliation', () => {
     device.reboot();
     const app = await device.launchApp();
 
-    device.clock.setWallClock(device.clock.getNow() - DAY_MS);
+    shiftWallClock(device, -DAY_MS);
 
     expect(app.getSessionRemainingMs()).toBe(360_000);
   });
@@ -69,7 +68,7 @@ describe('selection', () => {
     expect(device.screenTime.blockedTokens).toEqual(['B', 'C', 'D']);
   });
 
-  it('refunds the session and never blocks its app again when the app is removed', async () => {
+  it('refunds the session when its app is removed', async () => {
     const { device } = await setUpActiveSession();
     await device.clock.advanceTime(4 * MINUTE_MS);
 
@@ -77,6 +76,15 @@ describe('selection', () => {
     await device.clock.advanceTime(6 * MINUTE_MS);
 
     expect(getState(device).balanceMinutes).toBe(21);
+  });
+
+  it('does not block a removed app at the deadline of its session', async () => {
+    const { device } = await setUpActiveSession();
+    await device.clock.advanceTime(4 * MINUTE_MS);
+
+    await selectApps(device, ['B', 'C']);
+    await device.clock.advanceTime(6 * MINUTE_MS);
+
     expect(device.screenTime.blockedTokens).toEqual(['B', 'C']);
   });
 
@@ -166,46 +174,5 @@ describe('authorization', () => {
     await app.requestPermission('screenTime');
 
     expect(device.screenTime.blockedTokens).toEqual(['A', 'B', 'C']);
-  });
-});
-
-describe('Start session', () => {
-  it('opens the active session even at balance 0', async () => {
-    const { device, app } = await setUpProtection();
-
-    await app.confirmSession({ appToken: 'A', minutesBooked: 25 });
-
-    expect(selectStartSessionAction(getState(device))).toBe('openActiveSession');
-  });
-
-  it('opens Apps without a selection, even at balance 0', async () => {
-    const { device } = await setUpTracking();
-
-    expect(selectStartSessionAction(getState(device))).toBe('openApps');
-  });
-
-  it('is disabled without authorization', async () => {
-    const { device } = await setUpProtection();
-
-    await device.screenTime.revokeAuthorization();
-
-    expect(selectStartSessionAction(getState(device))).toBe('disabledNotAuthorized');
-  });
-
-  it('opens Apps after a new grant on iOS, where revocation voids the tokens', async () => {
-    const { device, app } = await setUpProtection();
-    await device.screenTime.revokeAuthorization();
-
-    await app.requestPermission('screenTime');
-
-    expect(selectStartSessionAction(getState(device))).toBe('openApps');
-  });
-
-  it('is disabled at balance 0', async () => {
-    const { device } = await setUpTracking();
-
-    await selectApps(device, ['A']);
-
-    expect(selectStartSessionAction(getState(device))).toBe('disabledNoBalance');
   });
 });

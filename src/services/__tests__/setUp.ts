@@ -69,6 +69,10 @@ export async function relaunchAt(device: FakeDevice, instant: string, timeZone: 
   return device.launchApp();
 }
 
+export function shiftWallClock({ clock }: FakeDevice, deltaMs: number) {
+  clock.setWallClock(clock.getNow() + deltaMs);
+}
+
 export function getState(device: FakeDevice) {
   return device.app!.store.getState();
 }

@@ -98,12 +98,20 @@ describe('health reads', () => {
     expect(getState(device).balanceMinutes).toBe(30);
   });
 
-  it('reports empty health data and counts motion steps after a denial', async () => {
+  it('reports empty health data after a denial', async () => {
     const { device } = await setUpTracking(MOTION_ONLY);
 
     await recordAndRefresh(device, 300);
 
-    expect(getState(device)).toMatchObject({ isHealthEmpty: true, balanceMinutes: 15 });
+    expect(getState(device).isHealthEmpty).toBe(true);
+  });
+
+  it('credits motion steps after a denial', async () => {
+    const { device } = await setUpTracking(MOTION_ONLY);
+
+    await recordAndRefresh(device, 300);
+
+    expect(getState(device).balanceMinutes).toBe(15);
   });
 
   it('finds health data before the first tracked day without crediting it', async () => {

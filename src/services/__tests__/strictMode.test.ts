@@ -1,5 +1,13 @@
 import type { FakeDevice } from '../../../dev/fakes/createFakeDevice';
-import { FOCUSED, GENTLE, getState, SECOND_MS, selectApps, setUpProtection } from './setUp';
+import {
+  FOCUSED,
+  GENTLE,
+  getState,
+  SECOND_MS,
+  selectApps,
+  setUpProtection,
+  shiftWallClock,
+} from './setUp';
 
 async function setUpStrictMode() {
   const { device, app } = await setUpProtection();
@@ -48,7 +56,7 @@ it('refuses an approval after 29 s, even if the clock is set ahead', async () =>
   const { device, app } = await setUpStrictMode();
   void app.resetAllData();
   await device.clock.advanceTime(29 * SECOND_MS);
-  device.clock.setWallClock(device.clock.getNow() + 60 * SECOND_MS);
+  shiftWallClock(device, 60 * SECOND_MS);
 
   expect(app.approveConfirmation).toThrow('remainingMs (1000) is above 0');
 });

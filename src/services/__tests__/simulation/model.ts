@@ -7,7 +7,7 @@ export interface WalkedSample extends StepSample {
 }
 
 /** Instants are in true time, which no clock change or reboot affects. */
-export interface SessionModel {
+interface SessionModel {
   id: string;
   appToken: string;
   bookedMs: number;
@@ -17,10 +17,10 @@ export interface SessionModel {
   earliestEndAt: number;
 }
 
-/** What has happened since the last successful reconciliation. */
-export type Disruption = 'fault' | 'interruptedBlockChange' | 'clockSetBack' | 'reboot';
+/** A kind of event that has occurred since the last successful reconciliation. */
+type Disruption = 'fault' | 'interruptedBlockChange' | 'clockSetBack' | 'reboot';
 
-/** What really happened, recorded independently of the app. */
+/** The expected state, recorded independently of the app. */
 export interface Model {
   /** The wall clock minus true time. */
   clockOffsetMs: number;
