@@ -10,7 +10,7 @@ function createTargetConfig({ bundleIdSuffix, usesScreenTime, ...targetConfig })
     ...targetConfig,
     displayName: appConfig.name,
     bundleIdentifier: `.${bundleIdSuffix}`,
-    deploymentTarget: '17.4',
+    deploymentTarget: appConfig.ios.deploymentTarget,
     entitlements: {
       [APP_GROUPS]: appConfig.ios.entitlements[APP_GROUPS],
       ...(usesScreenTime && { 'com.apple.developer.family-controls': true }),

@@ -1,3 +1,4 @@
+import { sumBy } from '../../src/domain/statistics';
 import type { EpochMs, Interval } from '../../src/domain/time';
 
 /** Every array of samples is sorted by `timestamp`. */
@@ -27,7 +28,7 @@ export function insertSample(samples: StepSample[], sample: StepSample): void {
 }
 
 export function sumSteps(samples: StepSample[], interval: Interval): number {
-  return sliceSamples(samples, interval).reduce((total, sample) => total + sample.steps, 0);
+  return sumBy(sliceSamples(samples, interval), (sample) => sample.steps);
 }
 
 /** Subtracts up to `steps` from the samples in `interval`, newest first. */

@@ -12,12 +12,6 @@ export class SimulatorPanel {
     await this.root.getByRole('button', { name: label, exact: true }).click();
   }
 
-  async selectOption(groupLabel: string, optionLabel: string): Promise<void> {
-    const group = this.root.getByRole('radiogroup', { name: groupLabel });
-    await group.getByRole('radio', { name: optionLabel }).click();
-    await expect(group.getByRole('radio', { name: optionLabel })).toBeChecked();
-  }
-
   /** The accessible name is "<appName>, blocked" or "<appName>, not blocked". */
   getApp(appName: string): Locator {
     return this.root.getByRole('button', { name: `${appName},` });

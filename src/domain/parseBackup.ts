@@ -18,9 +18,7 @@ export function assertBackupSize(sizeBytes: number): void {
     throw new AppError(
       'backup_too_large',
       `sizeBytes (${sizeBytes}) exceeds ${MAX_BACKUP_MEGABYTES} MB`,
-      {
-        excess: { count: sizeMegabytes, limit: MAX_BACKUP_MEGABYTES },
-      },
+      { excess: { count: sizeMegabytes, limit: MAX_BACKUP_MEGABYTES } },
     );
   }
 }

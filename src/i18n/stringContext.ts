@@ -1,7 +1,7 @@
 import type { PhonePlatform } from '../domain/platform';
 import type { Language } from '../domain/settings';
 
-/** The helpers that a translation file receives. */
+/** The parameter of every string factory. */
 export interface StringContext {
   /** Selects Android's names for permissions and system screens. */
   isAndroid: boolean;

@@ -8,7 +8,7 @@ import { syncSteps } from './steps/stepSync';
  * Runs `task` once when `getDelayMs` reaches 0 in the foreground. `getDelayMs` returns null while
  * there is no deadline. The timer restarts on each state change, since the clock may have moved.
  */
-function watchDeadline(
+function runAtDeadline(
   context: ServiceContext,
   getDelayMs: () => number | null,
   task: () => Promise<unknown>,
@@ -21,8 +21,9 @@ function watchDeadline(
     cancelTimer?.();
     const delayMs = context.store.getState().isForeground ? getDelayMs() : null;
     if (delayMs !== 0) hasRun = false;
-    if (delayMs !== null && !hasRun)
+    if (delayMs !== null && !hasRun) {
       cancelTimer = context.ports.clock.setTimer(delayMs, handleTimer);
+    }
   }
 
   async function handleTimer(): Promise<void> {
@@ -50,6 +51,6 @@ export function watchDeadlines(context: ServiceContext): void {
     return Math.max(0, context.store.getState().today.endAt - clock.getNow());
   }
 
-  watchDeadline(context, getSessionDelayMs, () => reconcileProtection(context));
-  watchDeadline(context, getDayEndDelayMs, () => syncSteps(context, 'recent'));
+  runAtDeadline(context, getSessionDelayMs, () => reconcileProtection(context));
+  runAtDeadline(context, getDayEndDelayMs, () => syncSteps(context, 'recent'));
 }

@@ -20,7 +20,7 @@ export async function resetAllData(context: ServiceContext): Promise<ChangeOutco
   if (!(await confirmRestrictedChange(context, 'reset'))) return 'cancelled';
 
   await runMutation(context, async () => {
-    // The blocks go first: without the records, no screen would show that they remain.
+    // The blocks are cleared first: without the records, no screen would show that they remain.
     try {
       await context.ports.files.deleteSharedFiles();
       await context.ports.screenTime.clearAll();

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface DialogRequest<Input, Result> {
+interface DialogRequest<Input, Result> {
   input: Input;
   /** Closes the dialog and resolves the promise of `presentDialog` with `result`. */
   resolve: (result: Result) => void;

@@ -14,9 +14,7 @@ function assertWithinLimit({ appTokens }: PickedApps, maxAppCount: number): void
     throw new AppError(
       'too_many_apps',
       `appCount (${appTokens.length}) exceeds maxAppCount (${maxAppCount})`,
-      {
-        excess: { count: appTokens.length, limit: maxAppCount },
-      },
+      { excess: { count: appTokens.length, limit: maxAppCount } },
     );
   }
 }

@@ -46,8 +46,8 @@ export async function syncSteps(context: ServiceContext, scope: ReadScope): Prom
 
   if (isComplete && reads.length > 0) {
     await commitMutation(context, (database) => {
-      if (resetCount === context.resetCount)
-        setTimestamp(database, 'lastRefreshAt', clock.getNow());
+      if (resetCount !== context.resetCount) return;
+      setTimestamp(database, 'lastRefreshAt', clock.getNow());
     });
   }
   return isComplete;
