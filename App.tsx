@@ -1,31 +1,44 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
+import type { Settings } from './src/domain/settings';
 import { AccessibilityDisclosure } from './src/features/apps/components/AccessibilityDisclosure';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ErrorBoundary } from './src/shared/components/ErrorBoundary';
 import { useAppFonts } from './src/shared/hooks/useAppFonts';
 import { useAppState } from './src/shared/hooks/useAppState';
 import { useEventToasts } from './src/shared/hooks/useEventToasts';
-import { useNativeAppearance } from './src/shared/hooks/useNativeAppearance';
 import { useTheme } from './src/shared/hooks/useTheme';
 import { AppProviders, type AppDependencies } from './src/shared/providers/AppProviders';
 import { DatabaseErrorScreen } from './src/shared/screens/DatabaseErrorScreen';
 
-export function App({ services, components }: AppDependencies): ReactElement {
+interface AppContentProps {
+  /** Applies the appearance setting to system-drawn views, such as pickers and app labels. */
+  setNativeAppearance?: (appearance: Settings['appearance']) => void;
+}
+
+export function App({
+  services,
+  components,
+  setNativeAppearance,
+}: AppDependencies & AppContentProps): ReactElement {
   return (
     <AppProviders services={services} components={components}>
-      <AppContent />
+      <AppContent setNativeAppearance={setNativeAppearance} />
     </AppProviders>
   );
 }
 
-function AppContent(): ReactElement | null {
+function AppContent({ setNativeAppearance }: AppContentProps): ReactElement | null {
   const { isDark } = useTheme();
   const databaseStatus = useAppState((state) => state.databaseStatus);
+  const appearance = useAppState((state) => state.settings.appearance);
   const areFontsReady = useAppFonts();
-  useNativeAppearance();
   useEventToasts();
+
+  useEffect(() => {
+    setNativeAppearance?.(appearance);
+  }, [appearance, setNativeAppearance]);
 
   if (!areFontsReady || databaseStatus === 'closed') return null;
   return (

@@ -25,6 +25,11 @@
         }
       }
 
+      /* react-native-web ignores thumbColor while a Switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
+
       /* The width equals SIDE_PANEL_MIN_WINDOW_WIDTH in Preview.tsx. */
       @media (min-width: 860px) {
         /* The body is the phone's screen. Its transform confines modals, which are position: fixed. */

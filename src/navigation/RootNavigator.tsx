@@ -54,7 +54,12 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
             <Stack.Screen name="PermissionStep" component={PermissionStepScreen} />
-            <Stack.Screen name="RuleSetup" component={RuleSetupScreen} />
+            {/* From iOS 26, the back swipe starts anywhere and competes with the sliders. */}
+            <Stack.Screen
+              name="RuleSetup"
+              component={RuleSetupScreen}
+              options={{ fullScreenGestureEnabled: false }}
+            />
           </>
         )}
       </Stack.Navigator>

@@ -10,7 +10,6 @@ export function createCommonStrings({
     tagline: 'Erst gehen, dann scrollen.',
     back: 'Zurück',
     cancel: 'Abbrechen',
-    close: 'Schließen',
     retry: 'Erneut versuchen',
     openSettings: 'Einstellungen öffnen',
     unknownApp: 'App',

@@ -27,7 +27,7 @@ export function createErrorStrings({
         'Das Zurücksetzen hat nicht geklappt, deine Daten sind noch da. Versuch es noch mal.',
       confirmation_too_early: 'Nur noch ein paar Sekunden.',
       notifications_denied: isAndroid
-        ? 'Erlaube Benachrichtigungen in den Einstellungen deines Handys, um erinnert zu werden.'
+        ? 'Erlaube Benach\u00ADrichtigungen in den Einstellungen deines Handys, um erinnert zu werden.'
         : 'Erlaube Mitteilungen in den Einstellungen deines Handys, um erinnert zu werden.',
       wheelchair_permission_denied: isAndroid
         ? 'Erlaube Rollstuhlschübe in Health Connect, damit sie zählen.'
@@ -63,11 +63,6 @@ export function createErrorStrings({
           'Deine Daten stammen aus einer neueren Version. Aktualisiere Stridejar, um sie zu behalten, oder setze alles zurück, um neu anzufangen und deine Apps zu entsperren.',
       },
       retryFailed: 'Deine Daten lassen sich noch immer nicht öffnen.',
-      reset: 'Alle Daten zurücksetzen',
-      resetTitle: 'Alle Daten zurücksetzen?',
-      resetMessage:
-        'Schritte, Minuten und Einstellungen werden gelöscht und alle Apps entsperrt. Das lässt sich nicht rückgängig machen.',
-      resetConfirm: 'Alles löschen',
     },
   };
 }

@@ -3,11 +3,12 @@ import type { StringContext } from '../stringContext';
 
 export function createPermissionStrings({ isAndroid }: StringContext): Strings['permissions'] {
   return {
+    installHealthConnect: 'Health Connect laden',
     names: {
       health: isAndroid ? 'Health Connect' : 'Health',
       motion: isAndroid ? 'Körperliche Aktivität' : 'Bewegung & Fitness',
-      screenTime: isAndroid ? 'Bedienungshilfen' : 'Bildschirmzeit',
-      notifications: isAndroid ? 'Benachrichtigungen' : 'Mitteilungen',
+      screenTime: isAndroid ? 'Bedienungs\u00ADhilfen' : 'Bildschirmzeit',
+      notifications: isAndroid ? 'Benach\u00ADrichtigungen' : 'Mitteilungen',
     },
   };
 }

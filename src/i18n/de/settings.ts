@@ -20,14 +20,14 @@ export function createSettingsStrings({
       hint: (milestoneSteps) =>
         `Entfällt ab ${formatCount(milestoneSteps, 'Schritt', 'Schritten')}.`,
       time: 'Uhrzeit',
-      deniedTitle: isAndroid ? 'Benachrichtigungen sind aus' : 'Mitteilungen sind aus',
+      deniedTitle: isAndroid ? 'Benach\u00ADrichtigungen sind aus' : 'Mitteilungen sind aus',
     },
     display: {
       title: 'Anzeige',
       appearance: 'Darstellung',
       appearances: { system: 'System', light: 'Hell', dark: 'Dunkel' },
       language: 'Sprache',
-      systemLanguage: 'Systemsprache',
+      systemLanguage: 'System',
     },
     permissions: {
       title: 'Berechtigungen',
@@ -41,8 +41,9 @@ export function createSettingsStrings({
       },
       noStepsFound: 'Keine Schritte',
       fixHints: {
+        install: 'Zum Installieren oder Aktualisieren tippen.',
         request: 'Zum Erlauben tippen.',
-        openSettings: 'Tippe, um die Einstellungen deines Handys zu öffnen.',
+        openSettings: 'Zum Öffnen der Einstellungen tippen.',
       },
     },
     data: {
@@ -55,7 +56,9 @@ export function createSettingsStrings({
     reset: {
       action: 'Alle Daten zurücksetzen',
       title: 'Alle Daten zurücksetzen?',
-      body: 'Minuten, Verlauf, Regel und Einstellungen werden gelöscht und alle Apps entsperrt. Das lässt sich nicht rückgängig machen. Exportiere vorher ein Backup, falls du die Daten noch brauchst.',
+      message:
+        'Minuten, Verlauf und Einstellungen werden gelöscht und alle Apps entsperrt. Das lässt sich nicht rückgängig machen.',
+      backupHint: 'Exportiere vorher ein Backup, falls du die Daten noch brauchst.',
       confirm: 'Alles löschen',
     },
     version: (version) => `Stridejar ${version}`,
@@ -66,8 +69,8 @@ export function createSettingsStrings({
       steps: {
         title: 'Deine Schritte',
         body: isAndroid
-          ? 'Stridejar liest Schritte aus Health Connect und vom Schrittsensor deines Handys, auf Wunsch auch Rollstuhlschübe. Es schreibt nie Gesundheitsdaten und nutzt nie deinen Standort.'
-          : 'Stridejar liest Schritte aus Apple Health und vom Bewegungssensor deines Handys, auf Wunsch auch Rollstuhlschübe. Es schreibt nie Gesundheitsdaten und nutzt nie deinen Standort.',
+          ? 'Stridejar liest Schritte aus Health Connect und vom Schrittsensor deines Handys, auf Wunsch auch Rollstuhlschübe. Es schreibt nie Gesundheits\u00ADdaten und nutzt nie deinen Standort.'
+          : 'Stridejar liest Schritte aus Apple Health und vom Bewegungssensor deines Handys, auf Wunsch auch Rollstuhlschübe. Es schreibt nie Gesundheits\u00ADdaten und nutzt nie deinen Standort.',
       },
       apps: {
         title: 'Deine Apps',
@@ -85,7 +88,7 @@ export function createSettingsStrings({
       },
       deletion: {
         title: 'Alles löschen',
-        body: '„Alle Daten zurücksetzen“ in den Optionen löscht alles, was Stridejar gespeichert hat, und entsperrt deine Apps. Deine Gesundheitsdaten bleiben unverändert.',
+        body: '„Alle Daten zurücksetzen“ in den Optionen löscht alles, was Stridejar gespeichert hat, und entsperrt deine Apps. Deine Gesundheits\u00ADdaten bleiben unverändert.',
       },
     },
   };

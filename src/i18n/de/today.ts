@@ -14,7 +14,7 @@ export function createTodayStrings({
     balance: {
       label: 'In deinem Glas',
       unit: 'Min.',
-      inHours: (duration) => `Du hast ${duration} übrig.`,
+      inHours: (duration) => `${duration} für deine Apps`,
       summary: (minutes) => `${formatCount(minutes, 'Minute', 'Minuten')} in deinem Glas`,
     },
     nextCredit: {
@@ -57,8 +57,9 @@ export function createTodayStrings({
       start: 'Sitzung starten',
       view: 'Sitzung ansehen',
       runningUntil: (time) => `Deine Sitzung läuft bis ${time}.`,
+      openApps: 'Wähle zuerst deine Apps.',
       disabledNoBalance: 'Dein Glas ist leer. Ein Spaziergang füllt es.',
-      disabledNotAuthorized: 'Schalte die Sperre wieder ein, um eine Sitzung zu starten.',
+      disabledNotAuthorized: 'Schalte zuerst die Sperre wieder ein.',
     },
     banners: {
       authorizationLost: {

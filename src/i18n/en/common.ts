@@ -6,7 +6,6 @@ export function createCommonStrings({ formatCount, formatNumber }: StringContext
     tagline: 'Walk now, scroll later.',
     back: 'Back',
     cancel: 'Cancel',
-    close: 'Close',
     retry: 'Retry',
     openSettings: 'Open Settings',
     unknownApp: 'App',

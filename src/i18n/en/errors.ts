@@ -51,11 +51,6 @@ export function createErrorStrings({ isAndroid, formatCount, formatNumber }: Str
           'Your data was saved by a newer version. Update Stridejar to keep it, or reset to start fresh and unblock your apps.',
       },
       retryFailed: 'Your data still can’t be opened.',
-      reset: 'Reset all data',
-      resetTitle: 'Reset all data?',
-      resetMessage:
-        'This erases your steps, minutes and settings, and unblocks all apps. It can’t be undone.',
-      resetConfirm: 'Erase everything',
     },
   };
 }

@@ -2,6 +2,7 @@ import type { StringContext } from '../stringContext';
 
 export function createPermissionStrings({ isAndroid }: StringContext) {
   return {
+    installHealthConnect: 'Get Health Connect',
     names: {
       health: isAndroid ? 'Health Connect' : 'Health',
       motion: isAndroid ? 'Physical activity' : 'Motion & Fitness',

@@ -36,7 +36,11 @@ export function createSettingsStrings({ formatCount, isAndroid }: StringContext)
         unavailable: 'Unavailable',
       },
       noStepsFound: 'No steps found',
-      fixHints: { request: 'Tap to allow.', openSettings: 'Tap to open your phone’s settings.' },
+      fixHints: {
+        install: 'Tap to install or update.',
+        request: 'Tap to allow.',
+        openSettings: 'Tap to open your phone’s settings.',
+      },
     },
     data: {
       title: 'Your data',
@@ -48,7 +52,9 @@ export function createSettingsStrings({ formatCount, isAndroid }: StringContext)
     reset: {
       action: 'Reset all data',
       title: 'Reset all data?',
-      body: 'This erases your minutes, history, rule and settings, and unblocks all your apps. It can’t be undone. To keep a copy, export a backup first.',
+      message:
+        'This erases your minutes, history and settings, and unblocks all your apps. It can’t be undone.',
+      backupHint: 'To keep a copy, export a backup first.',
       confirm: 'Erase everything',
     },
     version: (version: string) => `Stridejar ${version}`,

@@ -13,7 +13,7 @@ export function createTodayStrings({
     balance: {
       label: 'In your jar',
       unit: 'min',
-      inHours: (duration: string) => `That’s ${duration} to spend.`,
+      inHours: (duration: string) => `${duration} for your apps`,
       summary: (minutes: number) => `${formatCount(minutes, 'minute', 'minutes')} in your jar`,
     },
     nextCredit: {
@@ -56,6 +56,7 @@ export function createTodayStrings({
       start: 'Start session',
       view: 'View session',
       runningUntil: (time: string) => `Your session runs until ${time}.`,
+      openApps: 'First, choose the apps to protect.',
       disabledNoBalance: 'Your jar is empty. A short walk fills it.',
       disabledNotAuthorized: 'Turn blocking back on to start a session.',
     },

@@ -10,7 +10,6 @@ export function createCommonStrings({
     tagline: 'Primero camina, luego desliza.',
     back: 'Atrás',
     cancel: 'Cancelar',
-    close: 'Cerrar',
     retry: 'Reintentar',
     openSettings: 'Abrir Ajustes',
     unknownApp: 'App',

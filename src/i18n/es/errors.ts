@@ -60,11 +60,6 @@ export function createErrorStrings({
           'Tus datos son de una versión más reciente. Actualiza Stridejar para conservarlos, o restablécelos para empezar de cero y desbloquear tus apps.',
       },
       retryFailed: 'Tus datos siguen sin poder abrirse.',
-      reset: 'Restablecer los datos',
-      resetTitle: '¿Restablecer todos los datos?',
-      resetMessage:
-        'Se borrarán tus pasos, minutos y ajustes, y se desbloquearán todas las apps. No se puede deshacer.',
-      resetConfirm: 'Borrar todo',
     },
   };
 }

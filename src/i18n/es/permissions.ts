@@ -3,6 +3,7 @@ import type { StringContext } from '../stringContext';
 
 export function createPermissionStrings({ isAndroid }: StringContext): Strings['permissions'] {
   return {
+    installHealthConnect: 'Obtener Salud conectada',
     names: {
       health: isAndroid ? 'Salud conectada' : 'Salud',
       motion: isAndroid ? 'Actividad física' : 'Movimiento y forma física',

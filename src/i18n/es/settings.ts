@@ -41,6 +41,7 @@ export function createSettingsStrings({
       },
       noStepsFound: 'Sin pasos',
       fixHints: {
+        install: 'Toca para instalar o actualizar.',
         request: 'Toca para permitir.',
         openSettings: 'Toca para abrir los ajustes del teléfono.',
       },
@@ -55,7 +56,9 @@ export function createSettingsStrings({
     reset: {
       action: 'Restablecer los datos',
       title: '¿Restablecer todos los datos?',
-      body: 'Se borrarán tus minutos, tu historial, tu regla y tus ajustes, y se desbloquearán todas tus apps. No se puede deshacer: exporta antes una copia si quieres conservarlos.',
+      message:
+        'Se borrarán tus minutos, tu historial y tus ajustes, y se desbloquearán todas tus apps. No se puede deshacer.',
+      backupHint: 'Exporta antes una copia si quieres conservar tus datos.',
       confirm: 'Borrar todo',
     },
     version: (version) => `Stridejar ${version}`,

@@ -14,7 +14,7 @@ export function createTodayStrings({
     balance: {
       label: 'En tu tarro',
       unit: 'min',
-      inHours: (duration) => `Tienes ${duration} para usar.`,
+      inHours: (duration) => `${duration} para tus apps`,
       summary: (minutes) => `${formatCount(minutes, 'minuto', 'minutos')} en tu tarro`,
     },
     nextCredit: {
@@ -57,6 +57,7 @@ export function createTodayStrings({
       start: 'Empezar una sesión',
       view: 'Ver sesión',
       runningUntil: (time) => `Sesión en curso. Fin: ${time}`,
+      openApps: 'Primero, elige qué apps proteger.',
       disabledNoBalance: 'Tu tarro está vacío. Llénalo con un paseo.',
       disabledNotAuthorized: 'Reactiva el bloqueo para empezar una sesión.',
     },

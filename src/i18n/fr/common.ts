@@ -11,7 +11,6 @@ export function createCommonStrings({
     tagline: 'Marchez d’abord, scrollez ensuite.',
     back: 'Retour',
     cancel: 'Annuler',
-    close: 'Fermer',
     retry: 'Réessayer',
     openSettings: isAndroid ? 'Ouvrir les paramètres' : 'Ouvrir Réglages',
     unknownApp: 'App',

@@ -62,11 +62,6 @@ export function createErrorStrings({
           'Vos données viennent d’une version plus récente. Mettez Stridejar à jour pour les garder, ou réinitialisez pour repartir de zéro et débloquer vos apps.',
       },
       retryFailed: 'Vos données restent impossibles à ouvrir.',
-      reset: 'Tout réinitialiser',
-      resetTitle: 'Tout réinitialiser\u00A0?',
-      resetMessage:
-        'Vos pas, minutes et réglages seront effacés, et toutes les apps débloquées. C’est définitif.',
-      resetConfirm: 'Tout effacer',
     },
   };
 }

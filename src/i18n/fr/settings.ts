@@ -42,6 +42,7 @@ export function createSettingsStrings({
       },
       noStepsFound: 'Aucun pas',
       fixHints: {
+        install: 'Touchez pour installer ou mettre à jour.',
         request: 'Touchez pour autoriser.',
         openSettings: isAndroid
           ? 'Touchez pour ouvrir les paramètres du téléphone.'
@@ -58,7 +59,9 @@ export function createSettingsStrings({
     reset: {
       action: 'Tout réinitialiser',
       title: 'Tout réinitialiser\u00A0?',
-      body: 'Vos minutes, votre historique, votre règle et vos réglages seront effacés, et toutes vos apps débloquées. C’est définitif\u00A0: exportez d’abord une sauvegarde pour pouvoir les retrouver.',
+      message:
+        'Vos minutes, votre historique et vos réglages seront effacés, et toutes vos apps débloquées. C’est définitif.',
+      backupHint: 'Exportez d’abord une sauvegarde pour conserver vos données.',
       confirm: 'Tout effacer',
     },
     version: (version) => `Stridejar ${version}`,

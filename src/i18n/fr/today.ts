@@ -13,7 +13,7 @@ export function createTodayStrings({
     balance: {
       label: 'Dans votre bocal',
       unit: 'min',
-      inHours: (duration) => `Soit ${duration} à utiliser.`,
+      inHours: (duration) => `${duration} pour vos apps`,
       summary: (minutes) => `${formatCount(minutes, 'minute', 'minutes')} dans votre bocal`,
     },
     nextCredit: {
@@ -53,6 +53,7 @@ export function createTodayStrings({
       start: 'Lancer une session',
       view: 'Voir la session',
       runningUntil: (time) => `Votre session dure jusqu’à ${time}.`,
+      openApps: 'Choisissez d’abord les apps à protéger.',
       disabledNoBalance: 'Votre bocal est vide. Une balade le remplira.',
       disabledNotAuthorized: 'Réactivez le blocage pour lancer une session.',
     },

@@ -24,6 +24,7 @@ const TEST_COMPONENTS: PlatformComponents = {
 
 interface RenderOptions {
   components?: Partial<PlatformComponents>;
+  setNativeAppearance?: (appearance: string) => void;
   /** Called for each React commit. */
   onCommit?: () => void;
 }
@@ -31,13 +32,17 @@ interface RenderOptions {
 /** Launches the app on `device`, replacing a running instance, and renders it. */
 export async function renderApp(
   device: FakeDevice,
-  { components, onCommit }: RenderOptions = {},
+  { components, setNativeAppearance, onCommit }: RenderOptions = {},
 ): Promise<AppServices> {
   const services = await device.launchApp();
   render(
     <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
       <Profiler id="App" onRender={() => onCommit?.()}>
-        <App services={services} components={{ ...TEST_COMPONENTS, ...components }} />
+        <App
+          services={services}
+          components={{ ...TEST_COMPONENTS, ...components }}
+          setNativeAppearance={setNativeAppearance}
+        />
       </Profiler>
     </SafeAreaProvider>,
   );

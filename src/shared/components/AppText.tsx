@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
+import { useTextLayout } from '../hooks/useTextLayout';
 import { useTheme } from '../hooks/useTheme';
 import { typography, type ColorName, type TextVariant } from '../theme';
 
@@ -27,8 +28,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const { isLargeText } = useTextLayout();
   return (
     <Text
+      android_hyphenationFrequency={isLargeText ? 'normal' : 'none'}
       maxFontSizeMultiplier={MAX_FONT_SCALE_OVERRIDES[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}

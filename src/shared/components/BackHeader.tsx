@@ -3,8 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useI18n } from '../hooks/useI18n';
 import { MIN_TOUCH_SIZE } from '../theme';
-import { AppText } from './AppText';
-import { HEADER_MAX_FONT_SCALE, HeaderBar } from './HeaderBar';
+import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
 
 interface BackHeaderProps {
@@ -21,19 +20,7 @@ export function BackHeader({ title, onBack }: BackHeaderProps): ReactElement {
       topInset={insets.top}
       sideWidth={MIN_TOUCH_SIZE}
       leading={<IconButton icon="chevron-back" label={strings.common.back} onPress={onBack} />}
-    >
-      {typeof title === 'string' ? (
-        <AppText
-          role="heading"
-          variant="headline"
-          align="center"
-          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-        >
-          {title}
-        </AppText>
-      ) : (
-        title
-      )}
-    </HeaderBar>
+      title={title}
+    />
   );
 }

@@ -3,8 +3,10 @@ import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEntranceAnimation } from '../hooks/useEntranceAnimation';
+import { useTextLayout } from '../hooks/useTextLayout';
 import { useTheme } from '../hooks/useTheme';
 import { radii, spacing } from '../theme';
+import { Divider } from './Divider';
 
 const ENTRANCE_OFFSET = 160;
 
@@ -25,6 +27,7 @@ export function BottomSheet({
   children,
 }: BottomSheetProps): ReactElement {
   const { colors } = useTheme();
+  const { isLargeText } = useTextLayout();
   const insets = useSafeAreaInsets();
   const entranceStyle = useEntranceAnimation(ENTRANCE_OFFSET);
 
@@ -55,6 +58,7 @@ export function BottomSheet({
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          {isLargeText && <Divider />}
           <View style={styles.footer}>{footer}</View>
         </Animated.View>
       </View>
@@ -71,6 +75,11 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
   },
-  content: { gap: spacing.md, paddingVertical: spacing.xl, paddingHorizontal: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  content: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.sm,
+  },
+  footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useTextLayout } from '../hooks/useTextLayout';
 import { useTheme } from '../hooks/useTheme';
 import { radii, spacing, type ColorName } from '../theme';
 import { AppText } from './AppText';
@@ -39,6 +40,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const { isLargeText } = useTextLayout();
   const { content, fill } = BUTTON_COLORS[isDisabled ? 'disabled' : variant];
 
   return (
@@ -54,7 +56,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {!isBusy && icon && <Icon name={icon} color={content} />}
+      {!isBusy && !isLargeText && icon && <Icon name={icon} color={content} />}
       <AppText variant="headline" color={content} align="center" style={styles.label}>
         {label}
       </AppText>

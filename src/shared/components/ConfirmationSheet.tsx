@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useI18n } from '../hooks/useI18n';
-import { AppText } from './AppText';
+import { useTextLayout } from '../hooks/useTextLayout';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
+import { CenteredHeading } from './CenteredHeading';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
@@ -34,6 +35,7 @@ export function ConfirmationSheet({
   onCancel,
 }: ConfirmationSheetProps): ReactElement {
   const { strings } = useI18n();
+  const { isLargeText } = useTextLayout();
   const footer = (
     <>
       <Button
@@ -48,15 +50,12 @@ export function ConfirmationSheet({
 
   return (
     <BottomSheet label={title} onDismiss={onCancel} footer={footer}>
-      <View style={styles.icon}>
-        <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={56} />
-      </View>
-      <AppText role="heading" variant="title" align="center">
-        {title}
-      </AppText>
-      <AppText color="textSecondary" align="center">
-        {message}
-      </AppText>
+      {!isLargeText && (
+        <View style={styles.icon}>
+          <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={56} />
+        </View>
+      )}
+      <CenteredHeading title={title} description={message} />
     </BottomSheet>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTextLayout } from '../hooks/useTextLayout';
 import { spacing, type Tone } from '../theme';
-import { AppText } from './AppText';
+import { CenteredHeading } from './CenteredHeading';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
@@ -23,17 +24,11 @@ export function EmptyState({
   tone,
   children,
 }: EmptyStateProps): ReactElement {
+  const { isLargeText } = useTextLayout();
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={72} />
-      <View style={styles.textColumn}>
-        <AppText role="heading" variant="title" align="center">
-          {title}
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          {message}
-        </AppText>
-      </View>
+    <View style={[styles.container, !isLargeText && styles.inset]}>
+      {!isLargeText && <IconTile icon={icon} tone={tone} size={72} />}
+      <CenteredHeading title={title} description={message} />
       {children}
     </View>
   );
@@ -46,7 +41,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xl,
     paddingVertical: spacing.xl,
-    paddingHorizontal: spacing.lg,
   },
-  textColumn: { alignSelf: 'stretch', gap: spacing.sm },
+  inset: { paddingHorizontal: spacing.lg },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTextLayout } from '../hooks/useTextLayout';
 import { useTheme } from '../hooks/useTheme';
 import { radii, spacing, type Tone } from '../theme';
 import { AppText } from './AppText';
@@ -24,11 +25,12 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  const { isLargeText } = useTextLayout();
   const backgroundColor = tone === 'neutral' ? colors.surfaceRaised : colors[`${tone}Tint`];
 
   return (
     <View style={[styles.notice, { backgroundColor }]}>
-      <Icon name={icon} color={tone === 'neutral' ? 'textSecondary' : tone} />
+      {!isLargeText && <Icon name={icon} color={tone === 'neutral' ? 'textSecondary' : tone} />}
       <View style={styles.textColumn}>
         {title !== undefined && <AppText variant="bodyStrong">{title}</AppText>}
         <AppText variant="caption" color="textSecondary">
@@ -62,6 +64,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     marginBottom: -spacing.sm,
+    paddingVertical: spacing.sm,
   },
   actionLabel: { flexShrink: 1 },
 });

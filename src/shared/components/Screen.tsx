@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,6 +23,7 @@ export interface ScreenProps {
   /** True when a tab bar applies the bottom inset. */
   hasTabBar?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
+  scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -32,6 +33,7 @@ export function Screen({
   isScrollable = true,
   hasTabBar = false,
   refreshControl,
+  scrollViewRef,
   children,
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
@@ -48,6 +50,7 @@ export function Screen({
       {header}
       {isScrollable ? (
         <ScrollView
+          ref={scrollViewRef}
           style={styles.fill}
           contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.content]}
           keyboardShouldPersistTaps="handled"

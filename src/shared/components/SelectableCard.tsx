@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTextLayout } from '../hooks/useTextLayout';
 import { useTheme } from '../hooks/useTheme';
 import { radii, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -13,7 +14,6 @@ interface SelectableCardProps {
   title: string;
   description?: string;
   icon?: IconName;
-  role?: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress: () => void;
 }
@@ -22,23 +22,23 @@ export function SelectableCard({
   title,
   description,
   icon,
-  role = 'radio',
   isSelected,
   onPress,
 }: SelectableCardProps): ReactElement {
   const { colors } = useTheme();
+  const { isLargeText } = useTextLayout();
   const colorStyle = isSelected
     ? { backgroundColor: colors.accentTint, borderColor: colors.accent }
     : { backgroundColor: colors.surface, borderColor: colors.border };
 
   return (
     <Touchable
-      role={role}
+      role="radio"
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.card, colorStyle]}
     >
-      {icon && <IconTile icon={icon} />}
+      {!isLargeText && icon && <IconTile icon={icon} />}
       <View style={styles.textColumn}>
         <AppText variant="bodyStrong">{title}</AppText>
         {description !== undefined && (
@@ -47,7 +47,7 @@ export function SelectableCard({
           </AppText>
         )}
       </View>
-      <CheckMark isChecked={isSelected} shape={role} />
+      <CheckMark isChecked={isSelected} shape="radio" />
     </Touchable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTextLayout } from '../hooks/useTextLayout';
 import { spacing, type ColorName, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -20,7 +21,7 @@ interface SettingsRowProps {
   accessory?: ReactNode;
 }
 
-/** A row for a RowGroup. `value` wraps below `label` when both do not fit on one line. */
+/** A row for a RowGroup. `value` and `accessory` move below `label` when width is insufficient. */
 export function SettingsRow({
   icon,
   label,
@@ -31,27 +32,33 @@ export function SettingsRow({
   onPress,
   accessory,
 }: SettingsRowProps): ReactElement {
+  const { isNarrow, isLargeText } = useTextLayout();
+  const valueText = value !== undefined && (
+    <AppText variant="caption" color={valueColor}>
+      {value}
+    </AppText>
+  );
+
   const content = (
     <>
-      <IconTile icon={icon} tone={tone} />
+      {!isLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.textColumn}>
-        <View style={styles.labelLine}>
-          <AppText color={tone === 'danger' ? 'danger' : 'text'} style={styles.text}>
-            {label}
-          </AppText>
-          {value !== undefined && (
-            <AppText variant="caption" color={valueColor} style={styles.text}>
-              {value}
-            </AppText>
-          )}
-        </View>
+        <AppText
+          color={tone === 'danger' ? 'danger' : 'text'}
+          android_hyphenationFrequency="normal"
+        >
+          {label}
+        </AppText>
+        {isNarrow && valueText}
         {description !== undefined && (
           <AppText variant="caption" color="textSecondary">
             {description}
           </AppText>
         )}
+        {isLargeText && accessory ? <View style={styles.stackedAccessory}>{accessory}</View> : null}
       </View>
-      {accessory}
+      {!isNarrow && valueText}
+      {!isLargeText && accessory}
     </>
   );
 
@@ -73,12 +80,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   textColumn: { flex: 1 },
-  labelLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  text: { flexShrink: 1 },
+  stackedAccessory: { alignItems: 'flex-start', marginTop: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useI18n } from '../hooks/useI18n';
@@ -19,6 +19,7 @@ interface SheetHeaderProps {
 export function SheetHeader({ title, onCancel, cancelLabel }: SheetHeaderProps): ReactElement {
   const { strings } = useI18n();
   const insets = useSafeAreaInsets();
+  const sideWidth = SIDE_WIDTH * Math.min(useWindowDimensions().fontScale, HEADER_MAX_FONT_SCALE);
   // An iOS sheet starts below the status bar. An Android one fills the window.
   const topInset = Platform.OS === 'ios' ? 0 : insets.top;
 
@@ -31,16 +32,7 @@ export function SheetHeader({ title, onCancel, cancelLabel }: SheetHeaderProps):
   );
 
   return (
-    <HeaderBar topInset={topInset} sideWidth={SIDE_WIDTH} leading={cancelButton}>
-      <AppText
-        role="heading"
-        variant="headline"
-        align="center"
-        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-      >
-        {title}
-      </AppText>
-    </HeaderBar>
+    <HeaderBar topInset={topInset} sideWidth={sideWidth} leading={cancelButton} title={title} />
   );
 }
 

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { useEntranceAnimation } from '../hooks/useEntranceAnimation';
+import { useTextLayout } from '../hooks/useTextLayout';
 import { useTheme } from '../hooks/useTheme';
 import { radii, spacing, type Tone } from '../theme';
 import { AppText } from './AppText';
@@ -23,6 +24,7 @@ export interface ToastProps {
 
 export function Toast({ message, tone }: ToastProps): ReactElement {
   const { colors } = useTheme();
+  const { isLargeText } = useTextLayout();
   const insets = useSafeAreaInsets();
   const entranceStyle = useEntranceAnimation(-spacing.xl);
   const toneStyle = { backgroundColor: colors[`${tone}Tint`], borderColor: colors[tone] };
@@ -30,7 +32,7 @@ export function Toast({ message, tone }: ToastProps): ReactElement {
   const content = (
     <View style={[styles.container, { top: insets.top + spacing.sm }]}>
       <Animated.View role="status" style={[styles.toast, toneStyle, entranceStyle]}>
-        <Icon name={TONE_ICONS[tone]} color={tone} />
+        {!isLargeText && <Icon name={TONE_ICONS[tone]} color={tone} />}
         <AppText variant="bodyStrong" style={styles.message}>
           {message}
         </AppText>
@@ -53,13 +55,12 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { useActionRunner } from '../hooks/useActionRunner';
 import { useAppServices } from '../hooks/useAppServices';
 import { useAppState } from '../hooks/useAppState';
 import { useI18n } from '../hooks/useI18n';
@@ -9,7 +8,6 @@ import { SwitchRow } from './SwitchRow';
 export function WheelchairPushesRow(): ReactElement {
   const services = useAppServices();
   const { walking } = useI18n().strings.settings;
-  const { runAction } = useActionRunner();
   const wheelchairPushesOn = useAppState((state) => state.settings.wheelchairPushesOn);
 
   return (
@@ -18,7 +16,7 @@ export function WheelchairPushesRow(): ReactElement {
       label={walking.wheelchairPushes}
       description={walking.wheelchairPushesHint}
       isOn={wheelchairPushesOn}
-      onChange={(isOn) => runAction(() => services.setWheelchairPushesOn(isOn))}
+      onChange={services.setWheelchairPushesOn}
     />
   );
 }

@@ -1,11 +1,13 @@
 import type { PermissionKind } from '../../domain/permissions';
+import type { PhonePlatform } from '../../domain/platform';
 import type { AppState } from '../../services/appState';
 import { useActionRunner } from './useActionRunner';
 import { useAppServices } from './useAppServices';
 import { useAppState } from './useAppState';
 import { useI18n } from './useI18n';
+import { useSystemSettingsAction } from './useSystemSettingsAction';
 
-type FixMethod = 'request' | 'openSettings';
+type FixMethod = 'request' | 'openSettings' | 'install';
 
 interface PermissionFix {
   method: FixMethod;
@@ -13,7 +15,11 @@ interface PermissionFix {
   onPress: () => void;
 }
 
-function selectFixMethod(state: AppState, kind: PermissionKind): FixMethod | null {
+function selectFixMethod(
+  state: AppState,
+  kind: PermissionKind,
+  platform: PhonePlatform,
+): FixMethod | null {
   switch (state.permissions[kind]) {
     case 'notRequested':
     case 'denied':
@@ -22,8 +28,9 @@ function selectFixMethod(state: AppState, kind: PermissionKind): FixMethod | nul
       return 'openSettings';
     case 'granted':
       return kind === 'health' && state.isHealthEmpty ? 'openSettings' : null;
-    case 'unknown':
     case 'unavailable':
+      return kind === 'health' && platform === 'android' ? 'install' : null;
+    case 'unknown':
       return null;
   }
 }
@@ -33,18 +40,26 @@ export function usePermissionFix(kind: PermissionKind): PermissionFix | null {
   const services = useAppServices();
   const { strings } = useI18n();
   const { runAction } = useActionRunner();
-  const method = useAppState((state) => selectFixMethod(state, kind));
+  const settingsAction = useSystemSettingsAction(kind);
+  const method = useAppState((state) => selectFixMethod(state, kind, services.appInfo.platform));
 
-  if (method === null) return null;
-  return method === 'request'
-    ? {
+  switch (method) {
+    case 'request':
+      return {
         method,
         label: strings.common.retry,
         onPress: () => runAction(() => services.requestPermission(kind)),
-      }
-    : {
-        method,
-        label: strings.common.openSettings,
-        onPress: () => runAction(() => services.openSystemSettings(kind)),
       };
+    case 'openSettings':
+      return { method, ...settingsAction };
+    case 'install':
+      // `openSystemSettings` opens the store page while Health Connect is missing or outdated.
+      return {
+        method,
+        label: strings.permissions.installHealthConnect,
+        onPress: settingsAction.onPress,
+      };
+    case null:
+      return null;
+  }
 }

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '../components/Button';
-import { ConfirmationSheet } from '../components/ConfirmationSheet';
 import { EmptyState } from '../components/EmptyState';
+import { ResetConfirmationSheet } from '../components/ResetConfirmationSheet';
 import { Screen } from '../components/Screen';
 import { useActionRunner } from '../hooks/useActionRunner';
 import { useAppServices } from '../hooks/useAppServices';
@@ -11,7 +11,7 @@ import { useToast } from '../hooks/useToast';
 
 export function DatabaseErrorScreen({ status }: { status: 'unreadable' | 'newer' }): ReactElement {
   const services = useAppServices();
-  const { common, errors } = useI18n().strings;
+  const { common, errors, settings } = useI18n().strings;
   const showToast = useToast();
   const { runAction, isRunning } = useActionRunner();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
@@ -32,7 +32,7 @@ export function DatabaseErrorScreen({ status }: { status: 'unreadable' | 'newer'
     <>
       <Button label={common.retry} isBusy={isRunning} onPress={() => runAction(reopenDatabase)} />
       <Button
-        label={errors.database.reset}
+        label={settings.reset.action}
         variant="plain"
         onPress={() => setIsConfirmingReset(true)}
       />
@@ -43,12 +43,8 @@ export function DatabaseErrorScreen({ status }: { status: 'unreadable' | 'newer'
     <Screen footer={footer}>
       <EmptyState icon="server-outline" tone="warning" {...errors.database[status]} />
       {isConfirmingReset && (
-        <ConfirmationSheet
-          isDestructive
-          icon="trash-outline"
-          title={errors.database.resetTitle}
-          message={errors.database.resetMessage}
-          confirmLabel={errors.database.resetConfirm}
+        <ResetConfirmationSheet
+          canExportBackup={false}
           onConfirm={confirmReset}
           onCancel={() => setIsConfirmingReset(false)}
         />

@@ -98,6 +98,17 @@ describe('Onboarding', () => {
     expect(screen.getByLabelText('Step 2 of 4')).toBeOnTheScreen();
   });
 
+  it('offers to install Health Connect when Android lacks it', async () => {
+    const { device } = await startOnboarding({
+      platform: 'android',
+      permissions: { health: 'unavailable' },
+    });
+
+    await pressButton(device, 'Get Health Connect');
+
+    expect(device.systemSettings.openedPermissions).toEqual(['health']);
+  });
+
   it('credits wheelchair pushes when they are enabled on the health step', async () => {
     const { device, app } = await startOnboarding();
     device.health.addWheelchairPushes(300);

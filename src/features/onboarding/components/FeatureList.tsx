@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { IconTile } from '../../../shared/components/IconTile';
 import { useI18n } from '../../../shared/hooks/useI18n';
+import { useTextLayout } from '../../../shared/hooks/useTextLayout';
 import { spacing } from '../../../shared/theme';
 
 const FEATURES = [
@@ -14,11 +15,12 @@ const FEATURES = [
 
 export function FeatureList(): ReactElement {
   const { welcome } = useI18n().strings.onboarding;
+  const { isLargeText } = useTextLayout();
   return (
     <View style={styles.list}>
       {FEATURES.map(({ name, icon }) => (
         <View key={name} accessible style={styles.row}>
-          <IconTile icon={icon} size={44} />
+          {!isLargeText && <IconTile icon={icon} size={44} />}
           <View style={styles.textColumn}>
             <AppText variant="bodyStrong">{welcome[name].title}</AppText>
             <AppText variant="caption" color="textSecondary">

@@ -7,14 +7,15 @@ import { radii } from '../../../shared/theme';
 const FRAME_SIZE = 208;
 const DISC_SIZE = 176;
 const MIN_FRAME_SIZE = 96;
-/** The window height that the header, the text and the buttons of a page need. */
-const RESERVED_HEIGHT = 490;
+/** The window height that the header, the text and the buttons of a page need at font scale 1. */
+const RESERVED_HEIGHT = 520;
 
 /** A decorative disc behind `children`. Both scale down in a short window. */
 export function IllustrationFrame({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useTheme();
-  const windowHeight = useWindowDimensions().height;
-  const height = Math.min(Math.max(windowHeight - RESERVED_HEIGHT, MIN_FRAME_SIZE), FRAME_SIZE);
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const availableHeight = windowHeight - RESERVED_HEIGHT * fontScale;
+  const height = Math.min(Math.max(availableHeight, MIN_FRAME_SIZE), FRAME_SIZE);
   const transform = [{ scale: height / FRAME_SIZE }];
 
   return (

@@ -1,27 +1,25 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '../../../shared/components/AppText';
+import {
+  CenteredHeading,
+  type CenteredHeadingProps,
+} from '../../../shared/components/CenteredHeading';
 import { spacing } from '../../../shared/theme';
 import { IllustrationFrame } from './IllustrationFrame';
 
 /** Keeps the illustration at the same position on pages with different amounts of text. */
 const MIN_CONTENT_HEIGHT_FRACTION = 0.6;
 
-interface OnboardingPageProps {
+interface OnboardingPageProps extends CenteredHeadingProps {
   illustration: ReactNode;
-  title: string;
-  titleVariant?: 'title' | 'largeTitle';
-  description: string;
   children: ReactNode;
 }
 
 export function OnboardingPage({
   illustration,
-  title,
-  titleVariant = 'title',
-  description,
   children,
+  ...headingProps
 }: OnboardingPageProps): ReactElement {
   const minHeight = useWindowDimensions().height * MIN_CONTENT_HEIGHT_FRACTION;
   return (
@@ -29,13 +27,8 @@ export function OnboardingPage({
       <View style={[styles.content, { minHeight }]}>
         <IllustrationFrame>{illustration}</IllustrationFrame>
         {/* A keyboard can only scroll a page that has a focusable element. */}
-        <View tabIndex={0} style={styles.introduction}>
-          <AppText role="heading" variant={titleVariant} align="center">
-            {title}
-          </AppText>
-          <AppText color="textSecondary" align="center">
-            {description}
-          </AppText>
+        <View tabIndex={0}>
+          <CenteredHeading {...headingProps} />
         </View>
         <View style={styles.details}>{children}</View>
       </View>
@@ -46,6 +39,5 @@ export function OnboardingPage({
 const styles = StyleSheet.create({
   page: { flexGrow: 1, justifyContent: 'center' },
   content: { gap: spacing.xl, paddingTop: spacing.sm },
-  introduction: { gap: spacing.sm, paddingHorizontal: spacing.sm },
   details: { gap: spacing.md },
 });

@@ -5,6 +5,7 @@ import { Button } from '../../../shared/components/Button';
 import { useActionRunner } from '../../../shared/hooks/useActionRunner';
 import { useAppServices } from '../../../shared/hooks/useAppServices';
 import { useI18n } from '../../../shared/hooks/useI18n';
+import { usePermissionFix } from '../../../shared/hooks/usePermissionFix';
 
 interface PermissionActionsProps {
   permission: PermissionKind;
@@ -19,8 +20,9 @@ export function PermissionActions({
   onComplete,
 }: PermissionActionsProps): ReactElement {
   const services = useAppServices();
-  const { common, onboarding } = useI18n().strings;
+  const { onboarding } = useI18n().strings;
   const { runAction, isRunning } = useActionRunner();
+  const fix = usePermissionFix(permission);
 
   function requestPermission(): void {
     runAction(async () => {
@@ -29,17 +31,14 @@ export function PermissionActions({
     });
   }
 
-  if (status === 'granted' || status === 'unavailable') {
+  if (status === 'granted' || (status === 'unavailable' && fix === null)) {
     return <Button label={onboarding.continue} isBusy={isRunning} onPress={onComplete} />;
   }
 
   return (
     <>
-      {status === 'permanentlyDenied' ? (
-        <Button
-          label={common.openSettings}
-          onPress={() => runAction(() => services.openSystemSettings(permission))}
-        />
+      {fix !== null && fix.method !== 'request' ? (
+        <Button label={fix.label} onPress={fix.onPress} />
       ) : (
         <Button label={onboarding.grant} isBusy={isRunning} onPress={requestPermission} />
       )}

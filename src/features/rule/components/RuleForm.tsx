@@ -1,20 +1,23 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
-import { MINUTES_PER_UNIT_RANGE, STEPS_PER_UNIT_RANGE } from '../../../domain/walkingRule';
+import {
+  MINUTES_PER_UNIT_RANGE,
+  STEPS_PER_UNIT_RANGE,
+  type RulePreset,
+} from '../../../domain/walkingRule';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Notice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
 import { StrictConfirmationSheet } from '../../../shared/components/StrictConfirmationSheet';
 import { useI18n } from '../../../shared/hooks/useI18n';
+import { useReduceMotion } from '../../../shared/hooks/useReduceMotion';
+import { useTextLayout } from '../../../shared/hooks/useTextLayout';
 import { useRuleForm } from '../hooks/useRuleForm';
 import { PresetList } from './PresetList';
 import { RateField } from './RateField';
 import { RulePreview } from './RulePreview';
-
-/** Above this font scale, a pinned preview would leave too little height for the form. */
-const MAX_PINNED_PREVIEW_FONT_SCALE = 1.3;
 
 interface RuleFormProps {
   header: ReactNode;
@@ -25,7 +28,22 @@ interface RuleFormProps {
 export function RuleForm({ header, introduction, onSaved }: RuleFormProps): ReactElement {
   const { rule, units } = useI18n().strings;
   const { control, preset, rate, selectPreset, saveRule, isSaving } = useRuleForm(onSaved);
-  const isPreviewPinned = useWindowDimensions().fontScale <= MAX_PINNED_PREVIEW_FONT_SCALE;
+  // With large text, a pinned preview would leave too little height for the form.
+  const isPreviewPinned = !useTextLayout().isLargeText;
+  const isMotionReduced = useReduceMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isScrollPendingRef = useRef(false);
+
+  function handlePresetSelect(nextPreset: RulePreset): void {
+    isScrollPendingRef.current = nextPreset === 'custom' && preset !== 'custom';
+    selectPreset(nextPreset);
+  }
+
+  function scrollToCustomFields({ nativeEvent }: LayoutChangeEvent): void {
+    if (!isScrollPendingRef.current) return;
+    isScrollPendingRef.current = false;
+    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isMotionReduced });
+  }
 
   const footer = (
     <>
@@ -36,11 +54,11 @@ export function RuleForm({ header, introduction, onSaved }: RuleFormProps): Reac
 
   return (
     <>
-      <Screen header={header} footer={footer}>
+      <Screen scrollViewRef={scrollViewRef} header={header} footer={footer}>
         {introduction}
-        <PresetList selectedPreset={preset} onSelect={selectPreset} />
+        <PresetList selectedPreset={preset} onSelect={handlePresetSelect} />
         {preset === 'custom' && (
-          <Card>
+          <Card onLayout={scrollToCustomFields}>
             <RateField
               control={control}
               name="stepsPerUnit"

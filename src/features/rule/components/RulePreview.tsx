@@ -5,6 +5,7 @@ import { calculateCredit, type ExchangeRate } from '../../../domain/walkingRule'
 import { AppText } from '../../../shared/components/AppText';
 import { JarMark } from '../../../shared/components/JarMark';
 import { useI18n } from '../../../shared/hooks/useI18n';
+import { useTextLayout } from '../../../shared/hooks/useTextLayout';
 import { spacing } from '../../../shared/theme';
 import { useUsualDaySteps } from '../hooks/useUsualDaySteps';
 
@@ -15,6 +16,7 @@ const NO_BREAK_SPACE = '\u00A0';
 export function RulePreview({ rate }: { rate: ExchangeRate }): ReactElement {
   const { strings, formatDuration } = useI18n();
   const usualDaySteps = useUsualDaySteps();
+  const { isLargeText } = useTextLayout();
   const previewMinutes = calculateCredit(PREVIEW_STEPS, rate).minutes;
 
   function formatEarnedTime(steps: number): string {
@@ -23,7 +25,9 @@ export function RulePreview({ rate }: { rate: ExchangeRate }): ReactElement {
 
   return (
     <View accessible aria-live="polite" style={styles.preview}>
-      <JarMark size={44} fillLevel={Math.min(previewMinutes / FULL_JAR_MINUTES, 1)} />
+      {!isLargeText && (
+        <JarMark size={44} fillLevel={Math.min(previewMinutes / FULL_JAR_MINUTES, 1)} />
+      )}
       <View style={styles.textColumn}>
         <AppText variant="bodyStrong">
           {strings.rule.preview(PREVIEW_STEPS, formatEarnedTime(PREVIEW_STEPS))}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RootScreenProps } from '../../../navigation/types';
-import { AppText } from '../../../shared/components/AppText';
+import { CenteredHeading } from '../../../shared/components/CenteredHeading';
 import { OnboardingHeader } from '../../../shared/components/OnboardingHeader';
 import { useI18n } from '../../../shared/hooks/useI18n';
 import { spacing } from '../../../shared/theme';
@@ -16,12 +16,7 @@ export function RuleSetupScreen({ navigation }: RootScreenProps<'RuleSetup'>): R
       header={<OnboardingHeader step="rule" onBack={() => navigation.goBack()} />}
       introduction={
         <View style={styles.introduction}>
-          <AppText role="heading" variant="title" align="center">
-            {rule.setupTitle}
-          </AppText>
-          <AppText color="textSecondary" align="center">
-            {rule.setupBody}
-          </AppText>
+          <CenteredHeading title={rule.setupTitle} description={rule.setupBody} />
         </View>
       }
     />
@@ -29,5 +24,5 @@ export function RuleSetupScreen({ navigation }: RootScreenProps<'RuleSetup'>): R
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.sm, padding: spacing.sm },
+  introduction: { paddingBottom: spacing.sm },
 });

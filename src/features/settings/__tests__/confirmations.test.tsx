@@ -56,6 +56,17 @@ describe('Strict mode', () => {
     expect(screen.getByRole('switch', { name: 'Strict mode' })).not.toBeChecked();
   });
 
+  it('shows the requested switch value until the confirmation is cancelled', async () => {
+    const { device } = await openStrictSettings();
+    const strictModeSwitch = screen.getByRole('switch', { name: 'Strict mode' });
+    await setSwitch(device, 'Strict mode', false);
+    expect(strictModeSwitch).not.toBeChecked();
+
+    await pressButton(device, 'Cancel');
+
+    expect(strictModeSwitch).toBeChecked();
+  });
+
   it('restarts the delay after Cancel', async () => {
     const { device } = await openStrictSettings();
     await setSwitch(device, 'Strict mode', false);

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { createOnboardedDevice } from '../../../navigation/__tests__/createOnboardedDevice';
 import { selectRadio, setSwitch } from '../../../navigation/__tests__/interactions';
-import { pressButton } from '../../../navigation/__tests__/renderApp';
+import { pressButton, renderApp } from '../../../navigation/__tests__/renderApp';
 import { openSettings } from './openSettings';
 
 describe('Display settings', () => {
@@ -12,6 +13,16 @@ describe('Display settings', () => {
     await selectRadio(device, 'Dark');
 
     expect(screen.getByText('Appearance')).toHaveStyle({ color: '#E7EEF3' });
+  });
+
+  it('applies the appearance to system-drawn views', async () => {
+    const setNativeAppearance = jest.fn();
+    const device = await createOnboardedDevice();
+    const app = await renderApp(device, { setNativeAppearance });
+
+    await act(() => app.updatePreferences({ appearance: 'dark' }));
+
+    expect(setNativeAppearance.mock.calls).toEqual([['system'], ['dark']]);
   });
 
   it('overrides the language of the phone', async () => {
@@ -45,6 +56,17 @@ describe('Permission rows', () => {
     const { device } = await openSettings({ permissions: { health: 'denied' } });
 
     await pressButton(device, /No steps found/);
+
+    expect(device.systemSettings.openedPermissions).toEqual(['health']);
+  });
+
+  it('offers to install Health Connect when Android lacks it', async () => {
+    const { device } = await openSettings({
+      platform: 'android',
+      permissions: { health: 'unavailable' },
+    });
+
+    await pressButton(device, /Tap to install or update/);
 
     expect(device.systemSettings.openedPermissions).toEqual(['health']);
   });

@@ -36,7 +36,7 @@ function PermissionRow({ kind }: { kind: PermissionKind }): ReactElement {
       icon={PERMISSION_ICONS[kind]}
       label={strings.permissions.names[kind]}
       value={isHealthEmpty ? noStepsFound : statuses[status]}
-      valueColor={fix ? 'warning' : 'textSecondary'}
+      valueColor={fix && kind !== 'notifications' ? 'warning' : 'textSecondary'}
       description={fix ? fixHints[fix.method] : undefined}
       onPress={fix?.onPress}
     />

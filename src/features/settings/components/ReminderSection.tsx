@@ -8,11 +8,11 @@ import { RowGroup } from '../../../shared/components/RowGroup';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { SettingsRow } from '../../../shared/components/SettingsRow';
 import { SwitchRow } from '../../../shared/components/SwitchRow';
-import { useActionRunner } from '../../../shared/hooks/useActionRunner';
 import { useAppServices } from '../../../shared/hooks/useAppServices';
 import { useAppState } from '../../../shared/hooks/useAppState';
 import { useI18n } from '../../../shared/hooks/useI18n';
 import { usePlatformComponents } from '../../../shared/hooks/usePlatformComponents';
+import { useSystemSettingsAction } from '../../../shared/hooks/useSystemSettingsAction';
 import { usePreferenceUpdate } from '../hooks/usePreferenceUpdate';
 
 export function ReminderSection(): ReactElement {
@@ -20,7 +20,7 @@ export function ReminderSection(): ReactElement {
   const { strings } = useI18n();
   const { reminder } = strings.settings;
   const { TimePicker } = usePlatformComponents();
-  const { runAction } = useActionRunner();
+  const settingsAction = useSystemSettingsAction('notifications');
   const updatePreferences = usePreferenceUpdate();
   const { reminderOn, reminderTime } = useAppState((state) => state.settings);
   const permissionStatus = useAppState((state) => state.permissions.notifications);
@@ -46,7 +46,7 @@ export function ReminderSection(): ReactElement {
           label={reminder.toggle}
           description={reminder.hint(MILESTONE_STEPS)}
           isOn={reminderOn}
-          onChange={(isOn) => runAction(() => setReminderOn(isOn))}
+          onChange={setReminderOn}
         />
         {reminderOn && (
           <SettingsRow
@@ -68,10 +68,7 @@ export function ReminderSection(): ReactElement {
           icon="notifications-off-outline"
           title={reminder.deniedTitle}
           message={strings.errors.byCode.notifications_denied}
-          action={{
-            label: strings.common.openSettings,
-            onPress: () => runAction(() => services.openSystemSettings('notifications')),
-          }}
+          action={settingsAction}
         />
       )}
     </>

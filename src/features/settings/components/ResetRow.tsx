@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmationSheet } from '../../../shared/components/ConfirmationSheet';
+import { ResetConfirmationSheet } from '../../../shared/components/ResetConfirmationSheet';
 import { SettingsRow } from '../../../shared/components/SettingsRow';
 import { useActionRunner } from '../../../shared/hooks/useActionRunner';
 import { useAppServices } from '../../../shared/hooks/useAppServices';
@@ -30,12 +30,8 @@ export function ResetRow(): ReactElement {
     <>
       <SettingsRow icon="trash-outline" tone="danger" label={reset.action} onPress={requestReset} />
       {isConfirming && (
-        <ConfirmationSheet
-          icon="trash-outline"
-          title={reset.title}
-          message={reset.body}
-          confirmLabel={reset.confirm}
-          isDestructive
+        <ResetConfirmationSheet
+          canExportBackup
           onConfirm={resetAllData}
           onCancel={() => setIsConfirming(false)}
         />

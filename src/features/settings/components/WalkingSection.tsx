@@ -7,7 +7,6 @@ import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { SettingsRow } from '../../../shared/components/SettingsRow';
 import { SwitchRow } from '../../../shared/components/SwitchRow';
 import { WheelchairPushesRow } from '../../../shared/components/WheelchairPushesRow';
-import { useActionRunner } from '../../../shared/hooks/useActionRunner';
 import { useAppServices } from '../../../shared/hooks/useAppServices';
 import { useAppState } from '../../../shared/hooks/useAppState';
 import { useI18n } from '../../../shared/hooks/useI18n';
@@ -16,7 +15,6 @@ export function WalkingSection({ onEditRule }: { onEditRule: () => void }): Reac
   const services = useAppServices();
   const { strings, formatDuration } = useI18n();
   const { walking } = strings.settings;
-  const { runAction } = useActionRunner();
   const rule = useAppState((state) => state.rule);
   const strictModeOn = useAppState((state) => state.settings.strictModeOn);
 
@@ -41,7 +39,7 @@ export function WalkingSection({ onEditRule }: { onEditRule: () => void }): Reac
           label={walking.strictMode}
           description={walking.strictModeHint(CONFIRMATION_DELAY_MS / MS_PER_SECOND)}
           isOn={strictModeOn}
-          onChange={(isOn) => runAction(() => services.setStrictModeOn(isOn))}
+          onChange={services.setStrictModeOn}
         />
         <WheelchairPushesRow />
       </RowGroup>

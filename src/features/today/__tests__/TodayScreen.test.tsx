@@ -16,7 +16,7 @@ describe('figures', () => {
   it('also shows a balance of 395 minutes in hours', async () => {
     await renderApp(await createOnboardedDevice({ steps: 7948 }));
 
-    expect(screen.getByText('That’s 6 h 35 min to spend.')).toBeOnTheScreen();
+    expect(screen.getByText('6 h 35 min for your apps')).toBeOnTheScreen();
   });
 
   it('shows a credit in a toast that disappears', async () => {
@@ -92,6 +92,12 @@ describe('entry points', () => {
 
     expect(screen.getByRole('button', { name: 'Start session' })).toBeDisabled();
     expect(screen.getByText('Your jar is empty. A short walk fills it.')).toBeOnTheScreen();
+  });
+
+  it('asks for a selection while no app is protected', async () => {
+    await renderApp(await createOnboardedDevice());
+
+    expect(screen.getByText('First, choose the apps to protect.')).toBeOnTheScreen();
   });
 
   it('opens an active session that has used the whole balance', async () => {

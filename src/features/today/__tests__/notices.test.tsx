@@ -45,6 +45,25 @@ describe('permission cards', () => {
     expect(screen.queryByText(/Retry|Open Settings/)).toBeNull();
   });
 
+  it('offers to install Health Connect when Android lacks it', async () => {
+    const device = await createOnboardedDevice({
+      platform: 'android',
+      permissions: { health: 'unavailable' },
+    });
+    await renderApp(device);
+
+    await pressButton(device, 'Get Health Connect');
+
+    expect(device.systemSettings.openedPermissions).toEqual(['health']);
+  });
+
+  it('offers no installation when an iOS device has no health store', async () => {
+    await renderApp(await createOnboardedDevice({ permissions: { health: 'unavailable' } }));
+
+    expect(screen.getByText(/This device has no Health data/)).toBeOnTheScreen();
+    expect(screen.queryByText('Get Health Connect')).toBeNull();
+  });
+
   it('replaces the next credit with a hint when neither step source is permitted', async () => {
     await renderApp(
       await createOnboardedDevice({

@@ -3,21 +3,24 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_SESSION_MINUTES } from '../../../domain/session';
-import { MINUTES_PER_HOUR } from '../../../domain/time';
 import { AppText } from '../../../shared/components/AppText';
 import { JarMark } from '../../../shared/components/JarMark';
 import { useAppState } from '../../../shared/hooks/useAppState';
 import { useI18n } from '../../../shared/hooks/useI18n';
+import { useTextLayout } from '../../../shared/hooks/useTextLayout';
 import { useTheme } from '../../../shared/hooks/useTheme';
 import { radii, spacing } from '../../../shared/theme';
 import { NextCreditRow } from './NextCreditRow';
 
 /** From this balance, the figure fits beside the jar only in a smaller font. */
 const COMPACT_FIGURE_THRESHOLD = 10_000;
+/** From this balance, the caption repeats it in hours. */
+const HOURS_CAPTION_THRESHOLD = 100;
 
 export function BalanceCard({ onEditRule }: { onEditRule: () => void }): ReactElement {
   const { strings, formatDuration, formatNumber } = useI18n();
   const { colors } = useTheme();
+  const { isLargeText } = useTextLayout();
   const balanceMinutes = useAppState((state) => state.balanceMinutes);
   const { balance } = strings.today;
 
@@ -50,16 +53,18 @@ export function BalanceCard({ onEditRule }: { onEditRule: () => void }): ReactEl
             </AppText>
           </View>
           <AppText variant="caption" color="heroTextSecondary">
-            {balanceMinutes < MINUTES_PER_HOUR
+            {balanceMinutes < HOURS_CAPTION_THRESHOLD
               ? strings.common.tagline
               : balance.inHours(formatDuration(balanceMinutes))}
           </AppText>
         </View>
-        <JarMark
-          size={100}
-          color={colors.heroAccent}
-          fillLevel={Math.min(balanceMinutes / MAX_SESSION_MINUTES, 1)}
-        />
+        {!isLargeText && (
+          <JarMark
+            size={100}
+            color={colors.heroAccent}
+            fillLevel={Math.min(balanceMinutes / MAX_SESSION_MINUTES, 1)}
+          />
+        )}
       </View>
       <NextCreditRow onPress={onEditRule} />
     </LinearGradient>

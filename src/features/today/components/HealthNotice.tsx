@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '../../../shared/components/Notice';
-import { useActionRunner } from '../../../shared/hooks/useActionRunner';
-import { useAppServices } from '../../../shared/hooks/useAppServices';
 import { useAppState } from '../../../shared/hooks/useAppState';
 import { useI18n } from '../../../shared/hooks/useI18n';
+import { useSystemSettingsAction } from '../../../shared/hooks/useSystemSettingsAction';
 import { PERMISSION_ICONS } from '../../../shared/permissionIcons';
 
 /** Links to the system settings when the health store refuses reads or returns no steps. */
 export function HealthNotice({ cause }: { cause: 'denied' | 'empty' }): ReactElement {
-  const services = useAppServices();
-  const { common, today } = useI18n().strings;
-  const { runAction } = useActionRunner();
+  const { today } = useI18n().strings;
+  const settingsAction = useSystemSettingsAction('health');
   const isMotionGranted = useAppState((state) => state.permissions.motion === 'granted');
   const { title, message } = today.healthNotice[cause];
 
@@ -21,10 +19,7 @@ export function HealthNotice({ cause }: { cause: 'denied' | 'empty' }): ReactEle
       icon={PERMISSION_ICONS.health}
       title={title}
       message={isMotionGranted ? `${message} ${today.healthNotice.motionStillCounts}` : message}
-      action={{
-        label: common.openSettings,
-        onPress: () => runAction(() => services.openSystemSettings('health')),
-      }}
+      action={settingsAction}
     />
   );
 }

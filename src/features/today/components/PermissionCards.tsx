@@ -39,7 +39,8 @@ function PermissionCard({
   const fix = usePermissionFix(kind);
 
   if (!isPermissionMissing(status)) return null;
-  if (status === 'unavailable')
-    return <Notice icon={PERMISSION_ICONS[kind]} message={unavailable[kind]} />;
+  if (status === 'unavailable') {
+    return <Notice icon={PERMISSION_ICONS[kind]} message={unavailable[kind]} action={fix} />;
+  }
   return <Notice tone="warning" icon={PERMISSION_ICONS[kind]} {...neededFor[kind]} action={fix} />;
 }

@@ -36,7 +36,7 @@ export function StartSessionButton({ onNavigate }: StartSessionButtonProps): Rea
   const isDisabled = action === 'disabledNoBalance' || action === 'disabledNotAuthorized';
   return (
     <>
-      {isDisabled && <Hint>{session[action]}</Hint>}
+      {(isDisabled || action === 'openApps') && <Hint>{session[action]}</Hint>}
       <Button
         icon="play-outline"
         label={session.start}
