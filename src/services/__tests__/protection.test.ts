@@ -88,6 +88,17 @@ describe('selection', () => {
     expect(device.screenTime.blockedTokens).toEqual(['B', 'C']);
   });
 
+  it('applies a selection whose blocks failed before it starts a session', async () => {
+    const { device, app } = await setUpProtection();
+    device.screenTime.failNextCall('setProtectedApps');
+    device.screenTime.failNextCall('setProtectedApps');
+    await Promise.allSettled([selectApps(device, ['B', 'C'])]);
+
+    await app.confirmSession({ appToken: 'B', minutesBooked: 10 });
+
+    expect(device.screenTime.blockedTokens).toEqual(['C']);
+  });
+
   it('refuses 51 apps and keeps the previous selection', async () => {
     const { device } = await setUpProtection();
     const tokens = Array.from({ length: 51 }, (_, index) => `app${index}`);

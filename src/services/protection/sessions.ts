@@ -72,8 +72,9 @@ export async function confirmSession(
   request: SessionRequest,
 ): Promise<void> {
   await waitForAuthorizationStatus(context);
-  // An expired session is still active after a clock change or a failed write.
-  if (context.store.getState().activeSession !== null) await reconcileProtection(context);
+  // A clock change or a failure can leave an expired session active, or the blocks out of date.
+  const { activeSession, hasProtectionError } = context.store.getState();
+  if (activeSession !== null || hasProtectionError) await reconcileProtection(context);
   await runMutation(context, () => startSession(context, request));
   await attemptTask(context, 'openApp', context.ports.screenTime.openApp(request.appToken));
 }
