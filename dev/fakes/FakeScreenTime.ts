@@ -179,15 +179,15 @@ export class FakeScreenTime {
     this.state.blockScreenContent = content;
   }
 
-  /** iOS schedules by the wall clock. Android uses monotonic time until the next reboot. */
+  /** iOS schedules by the wall clock. Android also applies a monotonic deadline until a reboot. */
   private reblockIfDue(): void {
     if (this.schedule === null) return;
     const { elapsedMs, bootId } = this.clock.getMonotonicTime();
-    const isDue =
-      this.state.platform === 'android' && this.schedule.bootId === bootId
-        ? elapsedMs >= this.schedule.endsAtElapsedMs
-        : this.clock.getNow() >= this.schedule.endsAt;
-    if (isDue) this.reblockApp();
+    const isMonotonicDeadlineDue =
+      this.state.platform === 'android' &&
+      this.schedule.bootId === bootId &&
+      elapsedMs >= this.schedule.endsAtElapsedMs;
+    if (isMonotonicDeadlineDue || this.clock.getNow() >= this.schedule.endsAt) this.reblockApp();
   }
 
   private assertAuthorized(): void {
