@@ -6,14 +6,14 @@ const MAX_SECTION_STEPS = 50_000;
 const BAR_WIDTH_FRACTION = 0.66;
 const MAX_BAR_WIDTH = 26;
 
-interface StepAxis {
+interface StepScale {
   maxSteps: number;
   /** The steps at each horizontal rule, from 0 to `maxSteps`. */
   ticks: number[];
 }
 
 /** Returns a linear axis with round ticks that contains `highestSteps` and the milestone. */
-export function calculateStepAxis(highestSteps: number): StepAxis {
+export function calculateStepScale(highestSteps: number): StepScale {
   const requiredSteps = Math.max(highestSteps, MILESTONE_STEPS + 1);
   const sectionSteps =
     SECTION_STEP_OPTIONS.find((steps) => steps * MAX_SECTION_COUNT >= requiredSteps) ??

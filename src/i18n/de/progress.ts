@@ -11,6 +11,8 @@ export function createProgressStrings({
     share: 'Fortschritt teilen',
     rangeLabel: 'Zeitraum',
     milestoneMet: 'Ziel erreicht',
+    stepsToday: 'Schritte heute',
+    balance: 'Min. verfügbar',
     averageSteps: 'Schritte pro Tag',
     bestStreak: 'Längste Serie',
     minutesEarned: 'Min. verdient',

@@ -6,6 +6,8 @@ export function createProgressStrings({ formatCount, formatNumber, selectPlural 
     share: 'Share your progress',
     rangeLabel: 'Period',
     milestoneMet: 'Milestone met',
+    stepsToday: 'Steps today',
+    balance: 'Minutes available',
     averageSteps: 'Average steps',
     bestStreak: 'Best streak',
     minutesEarned: 'Minutes earned',

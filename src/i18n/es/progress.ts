@@ -11,6 +11,8 @@ export function createProgressStrings({
     share: 'Compartir tu progreso',
     rangeLabel: 'Periodo',
     milestoneMet: 'Meta cumplida',
+    stepsToday: 'Pasos de hoy',
+    balance: 'Min disponibles',
     averageSteps: 'Media de pasos',
     bestStreak: 'Mejor racha',
     minutesEarned: 'Minutos ganados',

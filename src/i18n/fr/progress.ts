@@ -10,6 +10,8 @@ export function createProgressStrings({
     share: 'Partager vos progrès',
     rangeLabel: 'Période',
     milestoneMet: 'Objectif atteint',
+    stepsToday: 'Pas du jour',
+    balance: 'Min disponibles',
     averageSteps: 'Pas par jour',
     bestStreak: 'Meilleure série',
     minutesEarned: 'Minutes gagnées',

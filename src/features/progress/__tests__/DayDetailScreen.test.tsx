@@ -16,7 +16,7 @@ async function setUpActiveSession() {
   return { device, app };
 }
 
-describe('Day Detail', () => {
+describe('DayDetailScreen', () => {
   it('shows the steps of a day that met the milestone', async () => {
     const { device } = await setUpHistory([1250, 0]);
 

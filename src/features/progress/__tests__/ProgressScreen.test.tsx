@@ -8,7 +8,16 @@ function selectRange(name: string) {
   fireEvent.press(screen.getByRole('radio', { name }));
 }
 
-describe('Progress', () => {
+describe('ProgressScreen', () => {
+  it('shows the steps of today and the balance', async () => {
+    const { device } = await setUpHistory([1200, 900, 1050]);
+
+    await openProgress(device);
+
+    expect(screen.getByLabelText('Steps today, 1,050')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Minutes available, 155')).toBeOnTheScreen();
+  });
+
   it('averages only the tracked days of the 90-day range', async () => {
     const { device } = await setUpHistory([1200, 900, 1050]);
     await openProgress(device);

@@ -1,6 +1,6 @@
-import { calculateBarLayout, calculateStepAxis } from '../chartLayout';
+import { calculateBarLayout, calculateStepScale } from '../chartLayout';
 
-describe('calculateStepAxis', () => {
+describe('calculateStepScale', () => {
   it.each([
     [40, [0, 500, 1000, 1500]],
     [1000, [0, 500, 1000, 1500]],
@@ -8,7 +8,7 @@ describe('calculateStepAxis', () => {
     [36_000, [0, 10_000, 20_000, 30_000, 40_000]],
     [200_000, [0, 50_000, 100_000, 150_000, 200_000]],
   ])('contains %i steps and the milestone within the ticks %j', (highestSteps, expectedTicks) => {
-    expect(calculateStepAxis(highestSteps).ticks).toEqual(expectedTicks);
+    expect(calculateStepScale(highestSteps).ticks).toEqual(expectedTicks);
   });
 });
 

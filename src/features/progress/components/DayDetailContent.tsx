@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import type { DayDetail } from '../../../domain/dayDetail';
 import { EmptyState } from '../../../shared/components/EmptyState';
+import { StatTile, StatTileGrid } from '../../../shared/components/StatTile';
 import { useAppState } from '../../../shared/hooks/useAppState';
 import { useI18n } from '../../../shared/hooks/useI18n';
 import { CreditRow } from './CreditRow';
 import { DayStepsCard } from './DayStepsCard';
 import { RowSection } from './RowSection';
 import { SessionRow } from './SessionRow';
-import { StatTile, StatTileGrid } from './StatTile';
 
 export function DayDetailContent({ detail }: { detail: DayDetail | null }): ReactElement {
   const { strings, formatNumber } = useI18n();

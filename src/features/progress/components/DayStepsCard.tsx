@@ -14,9 +14,8 @@ export function DayStepsCard({ day }: { day: DayRecord }): ReactElement {
   const { chart, dayDetail, milestoneMet } = strings.progress;
   const statusColor = day.milestoneMet ? 'success' : 'textSecondary';
 
-  // A keyboard can only scroll a screen that has a focusable element.
   return (
-    <Card tabIndex={0}>
+    <Card>
       <View accessible style={styles.figureRow}>
         <AppText variant="figure">{formatNumber(day.steps)}</AppText>
         <AppText color="textSecondary">{dayDetail.stepsLabel(day.steps)}</AppText>

@@ -8,11 +8,13 @@ import type { LocalDate } from '../../../domain/time';
 import { useI18n } from '../../../shared/hooks/useI18n';
 import { useTheme } from '../../../shared/hooks/useTheme';
 import { spacing } from '../../../shared/theme';
-import { calculateBarLayout, calculateStepAxis } from '../chartLayout';
+import { calculateBarLayout, calculateStepScale } from '../chartLayout';
 import { AXIS_LABEL_HEIGHT, DateAxis, StepAxis } from './ChartAxes';
 
 export const MILESTONE_LINE = { thickness: 1.5, dashWidth: 4, dashGap: 4 } as const;
 const PLOT_HEIGHT = 168;
+/** 70% opacity, at which the milestone line is visible where it crosses a bar. */
+const MET_BAR_ALPHA_HEX = 'B3';
 
 interface StepChartProps {
   days: DaySummary[];
@@ -27,14 +29,14 @@ export function StepChart({ days, dates }: StepChartProps): ReactElement {
 
   const highestSteps = Math.max(...days.map((day) => day.steps));
   const metDayCount = days.filter((day) => day.milestoneMet).length;
-  const { maxSteps, ticks } = calculateStepAxis(highestSteps);
+  const { maxSteps, ticks } = calculateStepScale(highestSteps);
   const { barWidth, gapWidth } = calculateBarLayout(plotWidth, dates.length);
   const daysByDate = new Map(days.map((day) => [day.date, day]));
   const bars = dates.map((date) => {
     const day = daysByDate.get(date);
     return {
       value: day?.steps ?? 0,
-      frontColor: day?.milestoneMet ? colors.accent : colors.controlBorder,
+      frontColor: day?.milestoneMet ? colors.success + MET_BAR_ALPHA_HEX : colors.controlBorder,
     };
   });
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { ProgressSummary } from '../../../domain/summary';
+import { StatTile, StatTileGrid } from '../../../shared/components/StatTile';
 import { useI18n } from '../../../shared/hooks/useI18n';
-import { StatTile, StatTileGrid } from './StatTile';
 
 export function SummaryTiles({ summary }: { summary: ProgressSummary }): ReactElement {
   const { strings, formatNumber } = useI18n();

@@ -13,6 +13,7 @@ import { useI18n } from '../../../shared/hooks/useI18n';
 import { DayList } from '../components/DayList';
 import { StepChartCard } from '../components/StepChartCard';
 import { SummaryTiles } from '../components/SummaryTiles';
+import { TodayTiles } from '../components/TodayTiles';
 
 export function ProgressScreen({ navigation }: TabScreenProps<'Progress'>): ReactElement {
   const { strings } = useI18n();
@@ -42,6 +43,7 @@ export function ProgressScreen({ navigation }: TabScreenProps<'Progress'>): Reac
         <QueryErrorState onRetry={query.retry} />
       ) : (
         <DayList days={query.data.days} todayDate={todayDate} onOpenDay={openDay}>
+          <TodayTiles />
           <SegmentedControl
             label={strings.progress.rangeLabel}
             options={PROGRESS_RANGES.map((value) => ({ value, label: strings.units.days(value) }))}
