@@ -10,6 +10,8 @@ interface DialogChannel<Input, Result> {
   /** Holds the request of the open dialog, or null. */
   requestStore: StoreApi<DialogRequest<Input, Result> | null>;
   presentDialog: (input: Input) => Promise<Result>;
+  /** Resolves the open request, if any, with `cancelResult`. */
+  cancelDialog: () => void;
 }
 
 /**
@@ -21,8 +23,12 @@ export function createDialogChannel<Input, Result>(
 ): DialogChannel<Input, Result> {
   const requestStore = createStore<DialogRequest<Input, Result> | null>(() => null);
 
-  function presentDialog(input: Input): Promise<Result> {
+  function cancelDialog(): void {
     requestStore.getState()?.resolve(cancelResult);
+  }
+
+  function presentDialog(input: Input): Promise<Result> {
+    cancelDialog();
     return new Promise((resolvePromise) => {
       const resolve = (result: Result): void => {
         requestStore.setState(null, true);
@@ -32,5 +38,5 @@ export function createDialogChannel<Input, Result>(
     });
   }
 
-  return { requestStore, presentDialog };
+  return { requestStore, presentDialog, cancelDialog };
 }

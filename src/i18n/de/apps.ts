@@ -16,7 +16,7 @@ export function createAppsStrings({
     categoryCountLabel: (count) => selectPlural(count, 'Kategorie', 'Kategorien'),
     listTitle: 'Deine Apps',
     status: { blocked: 'Gesperrt', inSession: 'Sitzung läuft', notBlocked: 'Nicht gesperrt' },
-    note: 'Neue Apps einer gewählten Kategorie kommen nicht automatisch dazu. Füge sie hier hinzu. Websites werden nicht unterstützt.',
+    note: 'Neue Apps einer gewählten Kategorie kommen nicht automatisch dazu. Websites werden nicht unterstützt.',
     empty: {
       title: 'Noch keine Apps geschützt',
       message: 'Wähle die Apps, die mehr Zeit kosten, als dir lieb ist. Deine Schritte öffnen sie.',
@@ -35,7 +35,7 @@ export function createAppsStrings({
         : 'Kein Zugriff auf die Bildschirmzeit',
       message: 'Stridejar braucht ihn, um deine Apps zu sperren.',
       readOnlyMessage:
-        'Ohne ihn sind deine Apps nicht gesperrt und die Liste lässt sich nicht bearbeiten.',
+        'Ohne ihn sind deine Apps nicht gesperrt und du kannst die Auswahl nicht ändern.',
       turnOn: 'Wieder einschalten',
     },
     picker: {
@@ -66,7 +66,7 @@ export function createAppsStrings({
       },
     },
     disclosure: {
-      title: 'Zugriff auf Bedienungshilfen',
+      title: 'Zugriff auf Bedienungs\u00ADhilfen',
       introduction:
         'Stridejar nutzt die Bedienungshilfen von Android, um die Apps deiner Wahl zu sperren, auch wenn Stridejar geschlossen ist.',
       readsTitle: 'Was es sieht',

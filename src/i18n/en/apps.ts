@@ -19,7 +19,7 @@ export function createAppsStrings({
       inSession: 'In session',
       notBlocked: 'Not blocked',
     },
-    note: 'New apps in a chosen category are not added automatically, so add them here. Websites are not supported.',
+    note: 'New apps in a chosen category are not added automatically. Websites are not supported.',
     empty: {
       title: 'No apps protected yet',
       message: 'Choose the apps that take more time than you’d like. Your steps will open them.',
@@ -34,8 +34,7 @@ export function createAppsStrings({
     accessOff: {
       title: isAndroid ? 'Accessibility access is off' : 'Screen Time access is off',
       message: 'Stridejar needs it to block the apps you choose.',
-      readOnlyMessage:
-        'Your apps aren’t blocked, and this list can’t be edited until it’s back on.',
+      readOnlyMessage: 'Your apps aren’t blocked, and you can’t change them until it’s back on.',
       turnOn: 'Turn it back on',
     },
     picker: {

@@ -16,7 +16,7 @@ export function createAppsStrings({
     categoryCountLabel: (count) => selectPlural(count, 'categoría', 'categorías'),
     listTitle: 'Tus apps',
     status: { blocked: 'Bloqueada', inSession: 'En sesión', notBlocked: 'Sin bloquear' },
-    note: 'Las apps nuevas de una categoría elegida no se añaden solas: añádelas aquí. No se admiten sitios web.',
+    note: 'Las apps nuevas de una categoría elegida no se añaden solas. No se admiten sitios web.',
     empty: {
       title: 'Aún no hay apps protegidas',
       message: 'Elige las apps que te quitan más tiempo del que quieres. Tus pasos las abrirán.',
@@ -31,8 +31,7 @@ export function createAppsStrings({
     accessOff: {
       title: isAndroid ? 'Sin permiso de accesibilidad' : 'Sin acceso a Tiempo de uso',
       message: 'Stridejar lo necesita para bloquear las apps que elijas.',
-      readOnlyMessage:
-        'Tus apps no están bloqueadas y no podrás editar la lista hasta que lo actives.',
+      readOnlyMessage: 'Tus apps no están bloqueadas y no podrás cambiarlas hasta que lo actives.',
       turnOn: 'Volver a activar',
     },
     picker: {

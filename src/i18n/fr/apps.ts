@@ -16,7 +16,7 @@ export function createAppsStrings({
     categoryCountLabel: (count) => selectPlural(count, 'catégorie', 'catégories'),
     listTitle: 'Vos apps',
     status: { blocked: 'Bloquée', inSession: 'En session', notBlocked: 'Non bloquée' },
-    note: 'Les nouvelles apps d’une catégorie choisie ne s’ajoutent pas toutes seules\u00A0: ajoutez-les ici. Les sites web ne sont pas pris en charge.',
+    note: 'Les nouvelles apps d’une catégorie choisie ne s’ajoutent pas toutes seules. Les sites web ne sont pas pris en charge.',
     empty: {
       title: 'Aucune app protégée',
       message:
@@ -34,7 +34,7 @@ export function createAppsStrings({
       title: isAndroid ? 'Service d’accessibilité désactivé' : 'Accès à Temps d’écran désactivé',
       message: 'Stridejar en a besoin pour bloquer les apps de votre choix.',
       readOnlyMessage:
-        'Sans lui, vos apps ne sont pas bloquées et cette liste n’est pas modifiable.',
+        'Sans lui, vos apps ne sont pas bloquées et votre sélection n’est pas modifiable.',
       turnOn: 'Réactiver',
     },
     picker: {

@@ -1,8 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../navigation/__tests__/renderApp';
+import { openTab, pressButton } from '../../../navigation/__tests__/renderApp';
 import type { InstalledApp } from '../../../services/ports';
-import { appPickerChannel } from '../appPickerRequest';
 import { DIALOGS, setUpAppsTab } from './setUpAppsTab';
 
 const INSTALLED_APPS: InstalledApp[] = [
@@ -43,9 +42,6 @@ function enterQuery(query: string): void {
 function getCheckboxLabels(): string[] {
   return screen.getAllByRole('checkbox').map((checkbox) => checkbox.props.accessibilityLabel);
 }
-
-// The request store is module state, so an open picker would appear in the next test.
-afterEach(() => act(async () => appPickerChannel.requestStore.getState()?.resolve(null)));
 
 describe('AppPickerSheet', () => {
   it('lists apps by category and name', async () => {
@@ -110,6 +106,16 @@ describe('AppPickerSheet', () => {
     await pressButton(device, 'Cancel');
 
     expect(device.screenTime.blockedTokens).toEqual(['loops']);
+  });
+
+  it('closes when a deep link opens another screen', async () => {
+    const device = await setUpPicker();
+
+    await act(() => device.openLink('stridejar://progress'));
+    await openTab(device, 'Apps');
+
+    expect(screen.queryByLabelText('Search apps')).not.toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Choose Apps' })).toBeEnabled();
   });
 
   it('disables saving an empty first selection', async () => {

@@ -16,6 +16,12 @@ describe('AppsScreen', () => {
     expect(screen.getByText(/Websites are not supported/)).toBeOnTheScreen();
   });
 
+  it('shows the note before the first selection', async () => {
+    await setUpAppsTab();
+
+    expect(screen.getByText(/Websites are not supported/)).toBeOnTheScreen();
+  });
+
   it('marks only the app of the active session', async () => {
     await setUpAppsTab({ steps: 500, appTokens: ['A', 'B', 'C'], sessionMinutes: 10 });
 

@@ -10,6 +10,7 @@ import { IconTile } from '../../../shared/components/IconTile';
 import { Notice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
 import { useI18n } from '../../../shared/hooks/useI18n';
+import { useTextLayout } from '../../../shared/hooks/useTextLayout';
 import { spacing } from '../../../shared/theme';
 import { disclosureChannel } from '../disclosureRequest';
 import { DialogModal } from './DialogModal';
@@ -70,9 +71,10 @@ interface DisclosureItemProps {
 }
 
 function DisclosureItem({ icon, title, message }: DisclosureItemProps): ReactElement {
+  const { isLargeText } = useTextLayout();
   return (
     <View accessible tabIndex={0} style={styles.item}>
-      <IconTile icon={icon} />
+      {!isLargeText && <IconTile icon={icon} />}
       <View style={styles.itemText}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" color="textSecondary">

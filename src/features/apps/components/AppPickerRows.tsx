@@ -27,13 +27,13 @@ export function CategoryCheckboxRow({
   const { colors } = useTheme();
   const name = picker.categories[section.category];
   const isSelected = selectedCount === section.data.length;
-  const isPartlySelected = selectedCount > 0 && !isSelected;
+  const isIndeterminate = selectedCount > 0 && !isSelected;
 
   return (
     <Touchable
       role="checkbox"
       aria-label={name}
-      aria-checked={isPartlySelected ? 'mixed' : isSelected}
+      aria-checked={isIndeterminate ? 'mixed' : isSelected}
       onPress={onPress}
       style={[
         styles.row,
@@ -47,7 +47,12 @@ export function CategoryCheckboxRow({
           {picker.selectedCount(selectedCount, section.data.length)}
         </AppText>
       </View>
-      <CheckMark shape="checkbox" isChecked={isSelected} />
+      <View style={styles.checkbox}>
+        <CheckMark shape="checkbox" isChecked={isSelected} />
+        {isIndeterminate && (
+          <View style={[styles.indeterminateMark, { backgroundColor: colors.accent }]} />
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -105,6 +110,8 @@ const styles = StyleSheet.create({
   },
   lastRow: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
   label: { flex: 1 },
+  checkbox: { alignItems: 'center', justifyContent: 'center' },
+  indeterminateMark: { position: 'absolute', width: 12, height: 3, borderRadius: radii.full },
   categoryLabel: {
     flexDirection: 'row',
     flexWrap: 'wrap',

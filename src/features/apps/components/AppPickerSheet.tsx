@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -17,9 +18,12 @@ import { useInstalledApps } from '../hooks/useInstalledApps';
 import { AppPickerList } from './AppPickerList';
 import { DialogModal } from './DialogModal';
 
-/** Shows the picker while a call of `presentAppPicker` is pending. */
+/** Shows the picker while a call of `presentAppPicker` is pending, and cancels it on blur. */
 export function AppPickerSheet(): ReactElement | null {
   const request = useStore(appPickerChannel.requestStore);
+  // A deep link can open another screen, which the Modal would cover.
+  useFocusEffect(useCallback(() => appPickerChannel.cancelDialog, []));
+
   return request && <AppPicker {...request.input} onClose={request.resolve} />;
 }
 

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { isPermissionMissing } from '../../../domain/permissions';
+import { getProtectedTokens } from '../../../domain/selection';
 import { selectIsAuthorizationLost } from '../../../services/selectors';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
+import { Notice } from '../../../shared/components/Notice';
 import { StrictConfirmationSheet } from '../../../shared/components/StrictConfirmationSheet';
 import { TabScreen } from '../../../shared/components/TabScreen';
 import { useActionRunner } from '../../../shared/hooks/useActionRunner';
@@ -13,7 +15,8 @@ import { useAppState } from '../../../shared/hooks/useAppState';
 import { useI18n } from '../../../shared/hooks/useI18n';
 import { AppPickerSheet } from '../components/AppPickerSheet';
 import { AuthorizationNotice } from '../components/AuthorizationNotice';
-import { SelectionOverview } from '../components/SelectionOverview';
+import { SelectedAppList } from '../components/SelectedAppList';
+import { SelectionCounts } from '../components/SelectionCounts';
 
 export function AppsScreen(): ReactElement {
   const services = useAppServices();
@@ -29,8 +32,10 @@ export function AppsScreen(): ReactElement {
   const showsSelection = selection !== null && (isReadOnly || !selection.isVoided);
 
   async function chooseApps(): Promise<void> {
-    if (needsAuthorization && (await services.requestPermission('screenTime')) !== 'granted')
-      return;
+    if (needsAuthorization) {
+      const status = await services.requestPermission('screenTime');
+      if (status !== 'granted') return;
+    }
     await services.editSelection();
   }
 
@@ -55,7 +60,7 @@ export function AppsScreen(): ReactElement {
     <>
       <TabScreen title={apps.title} footer={footer}>
         {isReadOnly && <AuthorizationNotice hasSelection={selection !== null} />}
-        {showsSelection && <SelectionOverview selection={selection} />}
+        {showsSelection && <SelectionCounts selection={selection} />}
         {selection === null && (
           <EmptyState icon="shield-outline" title={apps.empty.title} message={apps.empty.message} />
         )}
@@ -67,6 +72,8 @@ export function AppsScreen(): ReactElement {
             message={apps.voided.message}
           />
         )}
+        {!isReadOnly && <Notice message={apps.note} />}
+        <SelectedAppList appTokens={getProtectedTokens(selection)} />
       </TabScreen>
       <AppPickerSheet />
       <StrictConfirmationSheet changes={['removeApps']} />
