@@ -35,9 +35,8 @@ export function createSessionStrings({
       unblocked: 'Entsperrt',
       note: 'Wechsle zur App, viel Spaß! Ist die Zeit um, wird sie wieder gesperrt, auch wenn Stridejar geschlossen ist.',
       endEarly: 'Früher beenden',
-      refund: (minutes) =>
-        `Hör jetzt auf und du bekommst ${formatCount(minutes, 'Minute', 'Minuten')} zurück.`,
-      noRefund: 'Es bleibt keine volle Minute mehr, daher gibt es nichts zurück.',
+      refund: (minutes) => `Du bekommst ${formatCount(minutes, 'Minute', 'Minuten')} zurück.`,
+      noRefund: 'Nur volle Minuten gibt es zurück.',
       notificationOffer: {
         title: 'Die Restzeit immer im Blick',
         message: 'Erlaube Benachrichtigungen, um diesen Countdown auch in anderen Apps zu sehen.',

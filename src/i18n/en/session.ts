@@ -34,7 +34,7 @@ export function createSessionStrings({ formatCount, selectPlural }: StringContex
       endEarly: 'End Early',
       refund: (minutes: number) =>
         `End now and get ${formatCount(minutes, 'minute', 'minutes')} back.`,
-      noRefund: 'Less than a minute left, so there’s nothing to get back.',
+      noRefund: 'Less than a minute left, so no refund.',
       notificationOffer: {
         title: 'See the time left from any app',
         message: 'Allow notifications to keep this countdown in your notification shade.',

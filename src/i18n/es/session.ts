@@ -36,8 +36,8 @@ export function createSessionStrings({
       unblocked: 'Desbloqueada',
       note: 'Abre la app y disfruta. Se bloqueará al acabar el tiempo, aunque cierres Stridejar.',
       endEarly: 'Terminar antes',
-      refund: (minutes) => `Termina ahora y recupera ${formatCount(minutes, 'minuto', 'minutos')}.`,
-      noRefund: 'Queda menos de un minuto, así que no hay nada que recuperar.',
+      refund: (minutes) => `Recuperarás ${formatCount(minutes, 'minuto', 'minutos')}.`,
+      noRefund: 'Solo se devuelven minutos enteros.',
       notificationOffer: {
         title: 'Mira cuánto queda desde cualquier app',
         message: 'Permite las notificaciones para tener esta cuenta atrás siempre a mano.',

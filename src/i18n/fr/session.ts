@@ -36,9 +36,8 @@ export function createSessionStrings({
       unblocked: 'Débloquée',
       note: 'Ouvrez l’app et profitez-en. Elle se bloquera une fois le temps écoulé, même si Stridejar est fermé.',
       endEarly: 'Arrêter plus tôt',
-      refund: (minutes) =>
-        `Arrêtez maintenant et récupérez ${formatCount(minutes, 'minute', 'minutes')}.`,
-      noRefund: 'Il reste moins d’une minute, il n’y a donc rien à récupérer.',
+      refund: (minutes) => `Vous récupérerez ${formatCount(minutes, 'minute', 'minutes')}.`,
+      noRefund: 'Plus de minute entière à récupérer.',
       notificationOffer: {
         title: 'Le temps restant, depuis toutes vos apps',
         message: 'Autorisez les notifications pour garder ce compte à rebours sous les yeux.',

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import type { FakeDeviceOptions } from '../../../../dev/fakes/createFakeDevice';
 import { createOnboardedDevice } from '../../../navigation/__tests__/createOnboardedDevice';
+import { advanceTime } from '../../../navigation/__tests__/interactions';
 import { pressButton, renderApp } from '../../../navigation/__tests__/renderApp';
 import { Countdown } from '../components/Countdown';
-import { advanceTime } from './sessionActions';
 
 /** Opens a 10-minute session that started at 08:00. */
 async function setUpActiveSession(options: FakeDeviceOptions = {}) {
@@ -74,7 +74,7 @@ describe('ActiveSessionScreen', () => {
     const { device, app } = await setUpActiveSession();
 
     device.clock.setWallClock('2027-01-07T09:00:00-05:00');
-    await advanceTime(device, 0);
+    await advanceTime(device, 1000);
 
     expect(app.store.getState().activeSession).toBeNull();
   });

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createOnboardedDevice } from '../../../navigation/__tests__/createOnboardedDevice';
+import { advanceTime } from '../../../navigation/__tests__/interactions';
 import { pressButton, renderApp } from '../../../navigation/__tests__/renderApp';
-import { advanceTime, openReview } from './sessionActions';
+import { openReview } from './sessionActions';
 
 function getListedTexts(): string[] {
   return screen
@@ -18,6 +19,16 @@ describe('SessionPickerScreen', () => {
     await pressButton(device, 'Start session');
 
     expect(getListedTexts()).toEqual(['Protected apps', 'A', 'B', 'C']);
+  });
+
+  it('closes when authorization is revoked', async () => {
+    const device = await createOnboardedDevice({ steps: 500, appTokens: ['A'] });
+    await renderApp(device);
+    await pressButton(device, 'Start session');
+
+    await act(() => device.screenTime.revokeAuthorization());
+
+    expect(screen.queryByText('Choose an app')).not.toBeOnTheScreen();
   });
 
   it('lists the apps of the latest sessions first', async () => {

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createOnboardedDevice } from '../../../navigation/__tests__/createOnboardedDevice';
+import { advanceTime, selectRadio } from '../../../navigation/__tests__/interactions';
 import { pressButton, renderApp } from '../../../navigation/__tests__/renderApp';
-import { advanceTime, openReview } from './sessionActions';
+import { openReview, selectApp } from './sessionActions';
 
 /** The default of 1,000 steps earns 50 minutes. */
 async function setUpReview(steps = 1000) {
@@ -14,9 +15,9 @@ async function setUpReview(steps = 1000) {
 
 describe('SessionReviewScreen', () => {
   it('shows the balance before and after and the end time for a shortcut', async () => {
-    await setUpReview();
+    const { device } = await setUpReview();
 
-    await userEvent.press(screen.getByRole('radio', { name: '30 min' }));
+    await selectRadio(device, '30 min');
 
     expect(screen.getByLabelText('Balance now, 50 min')).toBeOnTheScreen();
     expect(screen.getByLabelText('Balance after, 20 min')).toBeOnTheScreen();
@@ -58,7 +59,7 @@ describe('SessionReviewScreen', () => {
 
   it('defaults to the duration of the last session', async () => {
     const { device } = await setUpReview();
-    await userEvent.press(screen.getByRole('radio', { name: '5 min' }));
+    await selectRadio(device, '5 min');
     await pressButton(device, 'One minute more');
     await pressButton(device, 'Confirm');
     await pressButton(device, 'End Early');
@@ -71,8 +72,8 @@ describe('SessionReviewScreen', () => {
   it('starts the session for the app chosen after Change', async () => {
     const { device } = await setUpReview();
 
-    await pressButton(device, /Change$/);
-    await pressButton(device, 'B');
+    await pressButton(device, 'Change');
+    await selectApp(device, 'B');
     await pressButton(device, 'Confirm');
 
     expect(device.screenTime.blockedTokens).toEqual(['A']);
@@ -84,6 +85,15 @@ describe('SessionReviewScreen', () => {
     await pressButton(device, 'Cancel');
 
     expect(screen.getByLabelText(/^50 minutes in your jar/)).toBeOnTheScreen();
+  });
+
+  it('closes when authorization is revoked', async () => {
+    const { device } = await setUpReview();
+
+    await act(() => device.screenTime.revokeAuthorization());
+
+    expect(screen.queryByRole('button', { name: 'Confirm' })).not.toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start session' })).toBeDisabled();
   });
 
   it('debits once when Confirm is pressed twice', async () => {

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createOnboardedDevice } from '../../../navigation/__tests__/createOnboardedDevice';
+import { advanceTime } from '../../../navigation/__tests__/interactions';
 import { pressButton, renderApp } from '../../../navigation/__tests__/renderApp';
-import { advanceTime, openReview } from './sessionActions';
+import { openReview } from './sessionActions';
 
 describe('Acceptance: session over the balance is refused', () => {
   async function setUpReview() {

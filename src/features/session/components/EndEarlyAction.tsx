@@ -10,11 +10,11 @@ import { useI18n } from '../../../shared/hooks/useI18n';
 import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
 import { SECONDS_PER_MINUTE } from '../countdown';
 
-/** The End Early button and its refund, which renders once a minute. */
 export function EndEarlyAction(): ReactElement {
   const { endSessionEarly, getSessionRemainingMs } = useAppServices();
   const { active } = useI18n().strings.session;
   const { runAction, isRunning } = useActionRunner();
+  // Polling whole minutes skips the renders between two refund values.
   const getRefundMs = (): number => calculateRefundMinutes(getSessionRemainingMs()) * MS_PER_MINUTE;
   const refundMinutes = useRemainingSeconds(getRefundMs) / SECONDS_PER_MINUTE;
 

@@ -8,6 +8,7 @@ import { useAppServices } from '../../../shared/hooks/useAppServices';
 import { useAppState } from '../../../shared/hooks/useAppState';
 import { useI18n } from '../../../shared/hooks/useI18n';
 import { SessionAppSection } from '../components/SessionAppSection';
+import { useDismissOnRevocation } from '../hooks/useDismissOnRevocation';
 
 export function SessionPickerScreen({
   navigation,
@@ -16,6 +17,7 @@ export function SessionPickerScreen({
   const { picker } = useI18n().strings.session;
   const balanceMinutes = useAppState((state) => state.balanceMinutes);
   const { recentTokens, otherTokens } = services.getSessionApps();
+  useDismissOnRevocation();
 
   function openReview(appToken: string): void {
     navigation.replace('SessionReview', { appToken });

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getMaxSessionMinutes } from '../../../domain/session';
 import type { RootScreenProps } from '../../../navigation/types';
@@ -17,6 +18,7 @@ import { useI18n } from '../../../shared/hooks/useI18n';
 import { playLightHaptic } from '../../../shared/utils/haptics';
 import { DurationStepper } from '../components/DurationStepper';
 import { ReviewSummary } from '../components/ReviewSummary';
+import { useDismissOnRevocation } from '../hooks/useDismissOnRevocation';
 
 /** Adds back the debit of Confirm, which is published before this screen closes. */
 function selectBalanceBeforeSession(state: AppState): number {
@@ -33,6 +35,7 @@ export function SessionReviewScreen({
   const { runAction, isRunning } = useActionRunner();
   const balanceMinutes = useAppState(selectBalanceBeforeSession);
   const [minutesBooked, setMinutesBooked] = useState(services.getDefaultSessionMinutes);
+  useDismissOnRevocation();
 
   async function startSession(): Promise<void> {
     await services.confirmSession({ appToken, minutesBooked });
@@ -49,11 +52,15 @@ export function SessionReviewScreen({
       }
     >
       <RowGroup>
-        <Touchable disabled={isRunning} onPress={() => navigation.replace('SessionPicker')}>
-          <AppRow appToken={appToken}>
+        <AppRow appToken={appToken}>
+          <Touchable
+            disabled={isRunning}
+            onPress={() => navigation.replace('SessionPicker')}
+            style={styles.changeButton}
+          >
             <AppText color="accent">{review.changeApp}</AppText>
-          </AppRow>
-        </Touchable>
+          </Touchable>
+        </AppRow>
       </RowGroup>
       <DurationStepper
         minutes={minutesBooked}
@@ -67,3 +74,7 @@ export function SessionReviewScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  changeButton: { justifyContent: 'center' },
+});
