@@ -26,10 +26,9 @@ export function createShareStrings({
       storeInvitation: isAndroid ? 'Stridejar sur Google Play' : 'Stridejar sur l’App Store',
       qrCodeLabel: 'Code QR du lien de téléchargement',
       percent: (percent) => `${formatNumber(percent)}\u00A0%`,
-      stepsCaption: () => 'pas aujourd’hui',
+      stepsCaption: () => 'pas dans la journée',
       streakCaption: (dayCount) => selectPlural(dayCount, 'jour de série', 'jours d’affilée'),
-      minutesCaption: (minutes) =>
-        selectPlural(minutes, 'minute gagnée aujourd’hui', 'minutes gagnées aujourd’hui'),
+      minutesCaption: (minutes) => selectPlural(minutes, 'minute gagnée', 'minutes gagnées'),
       milestoneMetCaption: 'pas\u00A0: objectif atteint',
       milestoneProgressCaption: (milestoneSteps) =>
         `de mon objectif de ${formatNumber(milestoneSteps)} pas`,

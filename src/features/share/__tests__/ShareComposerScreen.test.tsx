@@ -1,23 +1,24 @@
 import { screen } from '@testing-library/react-native';
 import { captureRef } from 'react-native-view-shot';
 
+import { createOnboardedDevice } from '../../../navigation/__tests__/createOnboardedDevice';
 import { renderApp } from '../../../navigation/__tests__/renderApp';
-import { createDeviceWithSteps, getPreview, openComposer, pressControl } from './composerSetup';
+import { getPreview, openComposer, pressControl } from './composerSetup';
 
 jest.mock('react-native-view-shot', () => ({
   captureRef: jest.fn(() => Promise.resolve('file:///cache/card.png')),
 }));
 
-describe('Share Composer', () => {
+describe('ShareComposerScreen', () => {
   it('starts with the steps, the streak and the minutes earned today', async () => {
-    await openComposer(await createDeviceWithSteps(1250));
+    await openComposer(await createOnboardedDevice({ steps: 1250 }));
 
     const values = getPreview().getAllByText(/^[\d,]+$/);
     expect(values.map((text) => text.props.children)).toEqual(['1,250', '1', '60']);
   });
 
   it('puts the milestone first when opened with Share milestone', async () => {
-    await renderApp(await createDeviceWithSteps(1250));
+    await renderApp(await createOnboardedDevice({ steps: 1250 }));
 
     await pressControl('button', 'Share milestone');
 
@@ -26,7 +27,7 @@ describe('Share Composer', () => {
   });
 
   it('prints the store link on the card', async () => {
-    await openComposer(await createDeviceWithSteps(1250));
+    await openComposer(await createOnboardedDevice({ steps: 1250 }));
 
     expect(getPreview().getByText('apps.apple.com/search?term=Stridejar')).toBeOnTheScreen();
   });
@@ -37,7 +38,7 @@ describe('Share Composer', () => {
   ])(
     'shows the milestone at %i steps as "%s %s"',
     async (steps, expectedValue, expectedCaption) => {
-      await openComposer(await createDeviceWithSteps(steps));
+      await openComposer(await createOnboardedDevice({ steps }));
 
       await pressControl('checkbox', 'Milestone');
 
@@ -47,7 +48,7 @@ describe('Share Composer', () => {
   );
 
   it('disables font scaling for all text on the card', async () => {
-    await openComposer(await createDeviceWithSteps(1250));
+    await openComposer(await createOnboardedDevice({ steps: 1250 }));
 
     for (const text of getPreview().getAllByText(/./)) {
       expect(text).toHaveProp('allowFontScaling', false);
@@ -55,7 +56,7 @@ describe('Share Composer', () => {
   });
 
   it('disables Share with a hint while no stat is selected', async () => {
-    await openComposer(await createDeviceWithSteps(1250));
+    await openComposer(await createOnboardedDevice({ steps: 1250 }));
 
     await pressControl('checkbox', 'Steps today');
     await pressControl('checkbox', 'Streak');
@@ -66,7 +67,7 @@ describe('Share Composer', () => {
   });
 
   it('keeps the theme after a relaunch', async () => {
-    const device = await createDeviceWithSteps(1250);
+    const device = await createOnboardedDevice({ steps: 1250 });
     await openComposer(device);
     await pressControl('radio', 'Light');
     screen.unmount();
@@ -77,7 +78,7 @@ describe('Share Composer', () => {
   });
 
   it('passes the captured image to the share sheet', async () => {
-    const device = await createDeviceWithSteps(1250);
+    const device = await createOnboardedDevice({ steps: 1250 });
     await openComposer(device);
 
     await pressControl('button', 'Share');
@@ -86,7 +87,7 @@ describe('Share Composer', () => {
   });
 
   it('shows an error and enables Share again after a failed capture', async () => {
-    await openComposer(await createDeviceWithSteps(1250));
+    await openComposer(await createOnboardedDevice({ steps: 1250 }));
     jest.mocked(captureRef).mockRejectedValueOnce(new Error('Failed to capture view snapshot'));
 
     await pressControl('button', 'Share');

@@ -1,11 +1,12 @@
 import { screen, within } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { createDeviceWithSteps, openComposer, pressControl } from './composerSetup';
+import { createOnboardedDevice } from '../../../navigation/__tests__/createOnboardedDevice';
+import { openComposer, pressControl } from './composerSetup';
 
 describe('Acceptance: share card contents', () => {
   it('previews a dark 1080×1920 card with only the streak and the QR code', async () => {
-    await openComposer(await createDeviceWithSteps(1250));
+    await openComposer(await createOnboardedDevice({ steps: 1250 }));
 
     await pressControl('radio', 'Story');
     await pressControl('radio', 'Dark');

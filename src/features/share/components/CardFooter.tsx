@@ -19,7 +19,7 @@ export function CardFooter({ palette, scale }: CardFooterProps): ReactElement {
   return (
     <View style={[styles.footer, { gap: 32 * scale }]}>
       <View accessible style={[styles.textColumn, { gap: 6 * scale }]}>
-        <CardText size={42 * scale} weight="bold" color={palette.text}>
+        <CardText size={36 * scale} weight="bold" color={palette.text}>
           {common.tagline}
         </CardText>
         <CardText size={30 * scale} color={palette.text}>
