@@ -49,7 +49,5 @@ export function createOnboardingStrings({
     granted: 'Das ist erledigt.',
     permanentlyDenied:
       'Der Zugriff ist aus. Du kannst ihn jetzt oder später in den Einstellungen deines Handys erlauben.',
-    unavailable:
-      'Das ist auf diesem Handy gerade nicht verfügbar. Du kannst trotzdem weitermachen.',
   };
 }

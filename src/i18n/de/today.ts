@@ -102,13 +102,6 @@ export function createTodayStrings({
           : 'Erlaube den Zugriff auf die Bildschirmzeit, um deine Apps zu schützen.',
       },
     },
-    unavailable: {
-      health: isAndroid
-        ? 'Installiere oder aktualisiere Health Connect, damit Schritte auch zählen, wenn Stridejar geschlossen ist.'
-        : 'Dieses Gerät hat keine Health-Daten. Nur sein Bewegungssensor kann Schritte zählen.',
-      motion: 'Dieses Handy hat keinen Schrittsensor, daher gibt es keine Live-Schritte.',
-      screenTime: 'Auf diesem Handy lassen sich keine Apps sperren.',
-    },
     healthNotice: {
       denied: {
         title: isAndroid ? 'Kein Zugriff auf Health Connect' : 'Kein Zugriff auf Health',

@@ -6,7 +6,6 @@ export function createUnitStrings({ formatCount, formatNumber }: StringContext):
     steps: (count) => formatCount(count, 'Schritt', 'Schritte'),
     minutes: (count) => formatCount(count, 'Minute', 'Minuten'),
     days: (count) => formatCount(count, 'Tag', 'Tage'),
-    apps: (count) => formatCount(count, 'App', 'Apps'),
     minutesShort: (count) => `${formatNumber(count)}\u00A0Min.`,
     hoursShort: (count) => `${formatNumber(count)}\u00A0Std.`,
   };

@@ -44,6 +44,5 @@ export function createOnboardingStrings({ formatCount, isAndroid }: StringContex
     continue: 'Continue',
     granted: 'This step is done.',
     permanentlyDenied: 'Access is off. You can turn it on in your phone’s settings, now or later.',
-    unavailable: 'This is not available on this phone right now. You can go on without it.',
   };
 }

@@ -101,13 +101,6 @@ export function createTodayStrings({
           : 'Allow Screen Time access to protect the apps you choose.',
       },
     },
-    unavailable: {
-      health: isAndroid
-        ? 'Install or update Health Connect to count steps while Stridejar is closed.'
-        : 'This device has no Health data, so only its motion sensor can count steps.',
-      motion: 'This phone has no step sensor, so steps don’t update live.',
-      screenTime: 'This phone doesn’t allow apps to be blocked.',
-    },
     healthNotice: {
       denied: {
         title: isAndroid ? 'Health Connect access is off' : 'Health access is off',

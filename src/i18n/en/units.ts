@@ -5,7 +5,6 @@ export function createUnitStrings({ formatCount, formatNumber }: StringContext) 
     steps: (count: number) => formatCount(count, 'step', 'steps'),
     minutes: (count: number) => formatCount(count, 'minute', 'minutes'),
     days: (count: number) => formatCount(count, 'day', 'days'),
-    apps: (count: number) => formatCount(count, 'app', 'apps'),
     minutesShort: (count: number) => `${formatNumber(count)} min`,
     hoursShort: (count: number) => `${formatNumber(count)} h`,
   };

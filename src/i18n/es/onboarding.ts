@@ -49,6 +49,5 @@ export function createOnboardingStrings({
     granted: 'Este paso ya está listo.',
     permanentlyDenied:
       'El acceso está desactivado. Puedes activarlo en los ajustes del teléfono, ahora o más tarde.',
-    unavailable: 'Ahora mismo no está disponible en este teléfono. Puedes continuar igualmente.',
   };
 }

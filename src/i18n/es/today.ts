@@ -103,13 +103,6 @@ export function createTodayStrings({
           : 'Da acceso a Tiempo de uso para proteger las apps que elijas.',
       },
     },
-    unavailable: {
-      health: isAndroid
-        ? 'Instala o actualiza Salud conectada para contar pasos sin abrir Stridejar.'
-        : 'Este dispositivo no tiene datos de Salud: solo su sensor de movimiento puede contar pasos.',
-      motion: 'Este teléfono no tiene sensor de pasos, así que no se actualizan al instante.',
-      screenTime: 'Este teléfono no permite bloquear apps.',
-    },
     healthNotice: {
       denied: {
         title: isAndroid ? 'Sin acceso a Salud conectada' : 'Sin acceso a Salud',

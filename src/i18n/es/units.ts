@@ -6,7 +6,6 @@ export function createUnitStrings({ formatCount, formatNumber }: StringContext):
     steps: (count) => formatCount(count, 'paso', 'pasos'),
     minutes: (count) => formatCount(count, 'minuto', 'minutos'),
     days: (count) => formatCount(count, 'día', 'días'),
-    apps: (count) => formatCount(count, 'app', 'apps'),
     minutesShort: (count) => `${formatNumber(count)} min`,
     hoursShort: (count) => `${formatNumber(count)} h`,
   };

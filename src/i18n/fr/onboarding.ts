@@ -53,7 +53,5 @@ export function createOnboardingStrings({
     permanentlyDenied: isAndroid
       ? 'L’accès est désactivé. Vous pouvez l’activer à tout moment dans les paramètres du téléphone.'
       : 'L’accès est désactivé. Vous pouvez l’activer à tout moment dans les réglages du téléphone.',
-    unavailable:
-      'Cette fonction est indisponible sur ce téléphone pour le moment. Vous pouvez continuer sans elle.',
   };
 }

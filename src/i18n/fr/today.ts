@@ -99,13 +99,6 @@ export function createTodayStrings({
           : 'Autorisez l’accès à Temps d’écran pour protéger les apps de votre choix.',
       },
     },
-    unavailable: {
-      health: isAndroid
-        ? 'Installez ou mettez à jour Santé Connect pour compter vos pas quand Stridejar est fermé.'
-        : 'Cet appareil n’a aucune donnée Santé\u00A0: seul son capteur de mouvement peut compter les pas.',
-      motion: 'Sans capteur de pas, ce téléphone ne peut pas les afficher en direct.',
-      screenTime: 'Ce téléphone ne permet pas de bloquer des apps.',
-    },
     healthNotice: {
       denied: {
         title: isAndroid ? 'Accès à Santé Connect désactivé' : 'Accès à Santé désactivé',

@@ -6,7 +6,6 @@ export function createUnitStrings({ formatCount, formatNumber }: StringContext):
     steps: (count) => `${formatNumber(count)} pas`,
     minutes: (count) => formatCount(count, 'minute', 'minutes'),
     days: (count) => formatCount(count, 'jour', 'jours'),
-    apps: (count) => formatCount(count, 'app', 'apps'),
     minutesShort: (count) => `${formatNumber(count)}\u00A0min`,
     hoursShort: (count) => `${formatNumber(count)}\u00A0h`,
   };

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 /** Both thresholds apply to the window width divided by the font scale. */
-const NARROW_WIDTH_THRESHOLD = 350;
+const NARROW_WIDTH_THRESHOLD = 370;
 const LARGE_TEXT_WIDTH_THRESHOLD = 280;
 
 interface TextLayout {

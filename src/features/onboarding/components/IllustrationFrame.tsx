@@ -10,14 +10,15 @@ const MIN_FRAME_SIZE = 96;
 /** The window height that the header, the text and the buttons of a page need at font scale 1. */
 const RESERVED_HEIGHT = 520;
 
-/** A decorative disc behind `children`. Both scale down in a short window. */
-export function IllustrationFrame({ children }: { children: ReactNode }): ReactElement {
+/** A decorative disc behind `children`. Both shrink or disappear to leave height for the text. */
+export function IllustrationFrame({ children }: { children: ReactNode }): ReactElement | null {
   const { colors } = useTheme();
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const availableHeight = windowHeight - RESERVED_HEIGHT * fontScale;
   const height = Math.min(Math.max(availableHeight, MIN_FRAME_SIZE), FRAME_SIZE);
   const transform = [{ scale: height / FRAME_SIZE }];
 
+  if (availableHeight < 0) return null;
   return (
     <View aria-hidden style={[styles.centered, { height }]}>
       <View style={[styles.centered, styles.ring, { borderColor: colors.border, transform }]}>

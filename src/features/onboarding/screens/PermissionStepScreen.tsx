@@ -25,7 +25,7 @@ export function PermissionStepScreen({
   route,
 }: RootScreenProps<'PermissionStep'>): ReactElement {
   const { permission } = route.params;
-  const { title, body, privacyNote } = useI18n().strings.onboarding.permissionSteps[permission];
+  const { title, body } = useI18n().strings.onboarding.permissionSteps[permission];
   const status = useAppState((state) => state.permissions[permission]);
   const { Illustration, nextPermission } = PERMISSION_STEPS[permission];
 
@@ -44,7 +44,7 @@ export function PermissionStepScreen({
       }
     >
       <OnboardingPage illustration={<Illustration />} title={title} description={body}>
-        <PermissionStatusNotice status={status} privacyNote={privacyNote} />
+        <PermissionStatusNotice permission={permission} status={status} />
         {permission === 'health' && status !== 'unavailable' && (
           <RowGroup>
             <WheelchairPushesRow />

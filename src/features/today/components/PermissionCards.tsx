@@ -34,13 +34,17 @@ function PermissionCard({
 }: {
   kind: Exclude<PermissionKind, 'notifications'>;
 }): ReactElement | null {
-  const { neededFor, unavailable } = useI18n().strings.today;
+  const { permissions, today } = useI18n().strings;
   const status = useAppState((state) => state.permissions[kind]);
   const fix = usePermissionFix(kind);
 
   if (!isPermissionMissing(status)) return null;
   if (status === 'unavailable') {
-    return <Notice icon={PERMISSION_ICONS[kind]} message={unavailable[kind]} action={fix} />;
+    return (
+      <Notice icon={PERMISSION_ICONS[kind]} message={permissions.unavailable[kind]} action={fix} />
+    );
   }
-  return <Notice tone="warning" icon={PERMISSION_ICONS[kind]} {...neededFor[kind]} action={fix} />;
+  return (
+    <Notice tone="warning" icon={PERMISSION_ICONS[kind]} {...today.neededFor[kind]} action={fix} />
+  );
 }
