@@ -13,7 +13,6 @@ import type { AppInfo, LinkSource, Unsubscribe } from './ports';
 /** Emitted after the transaction that caused it has committed. */
 export type AppEvent =
   | { type: 'minutesCredited'; minutes: number }
-  | { type: 'milestoneMet' }
   | { type: 'sessionEnded'; reason: SessionEndReason; minutesRefunded: number };
 
 /** `cancelled` means that the user left a picker or a strict-mode confirmation. */

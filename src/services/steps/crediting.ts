@@ -1,14 +1,8 @@
-import {
-  isMilestoneMet,
-  isValidDayTotal,
-  type DayRecord,
-  type StepReading,
-} from '../../domain/day';
+import { isValidDayTotal, type DayRecord, type StepReading } from '../../domain/day';
 import { calculateCredit, type WalkingRule } from '../../domain/walkingRule';
 import { insertCredit } from '../../storage/creditRepository';
 import { getDayContaining, updateDay } from '../../storage/dayRepository';
 import { getCurrentRule } from '../../storage/ruleRepository';
-import type { AppEvent } from '../appServices';
 import { emitEvent, type ServiceContext } from '../core/context';
 import { commitMutation } from '../core/mutation';
 import type { Ports, SqlDatabase } from '../ports';
@@ -56,25 +50,19 @@ function findRaisedDay(
   return { ...day, steps, updatedAt };
 }
 
-function applyReadings(database: SqlDatabase, ports: Ports, readings: StepReading[]): AppEvent[] {
+/** Returns the credited minutes. */
+function applyReadings(database: SqlDatabase, ports: Ports, readings: StepReading[]): number {
   updateTrackedDays(database, ports.clock);
   const rule = getCurrentRule(database);
-  const today = getDayContaining(database, ports.clock.getNow());
-  if (rule === null || today === null) return [];
+  const isTodayTracked = getDayContaining(database, ports.clock.getNow()) !== null;
+  if (rule === null || !isTodayTracked) return 0;
 
   let minutes = 0;
-  let todaySteps = today.steps;
   for (const reading of readings) {
     const day = findRaisedDay(database, ports, reading);
-    if (day === null) continue;
-    minutes += creditDay(database, ports, day, rule);
-    if (day.date === today.date) todaySteps = day.steps;
+    if (day !== null) minutes += creditDay(database, ports, day, rule);
   }
-
-  const events: AppEvent[] = [];
-  if (minutes > 0) events.push({ type: 'minutesCredited', minutes });
-  if (!today.milestoneMet && isMilestoneMet(todaySteps)) events.push({ type: 'milestoneMet' });
-  return events;
+  return minutes;
 }
 
 /**
@@ -86,8 +74,8 @@ export async function creditReadings(
   readings: StepReading[],
   resetCount: number,
 ): Promise<void> {
-  const events = await commitMutation(context, (database) =>
-    resetCount === context.resetCount ? applyReadings(database, context.ports, readings) : [],
+  const minutes = await commitMutation(context, (database) =>
+    resetCount === context.resetCount ? applyReadings(database, context.ports, readings) : 0,
   );
-  for (const event of events) emitEvent(context, event);
+  if (minutes > 0) emitEvent(context, { type: 'minutesCredited', minutes });
 }
