@@ -41,4 +41,4 @@ done
 
 build_directory=$(mktemp -d)
 trap 'rm -rf "$build_directory"' EXIT
-swift test --package-path modules/stridejar-native/ios --scratch-path "$build_directory"
+swift test --disable-swift-testing --package-path modules/stridejar-native/ios --scratch-path "$build_directory"
