@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../shared/components/AppText';
+import { ProgressRing } from '../../../shared/components/ProgressRing';
 import { useActionRunner } from '../../../shared/hooks/useActionRunner';
 import { useAppServices } from '../../../shared/hooks/useAppServices';
 import { useI18n } from '../../../shared/hooks/useI18n';
@@ -9,7 +10,6 @@ import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
 import { spacing } from '../../../shared/theme';
 import { formatCountdown, SECONDS_PER_MINUTE } from '../countdown';
 import { CountdownDigits } from './CountdownDigits';
-import { CountdownRing } from './CountdownRing';
 
 /** The ring has a fixed size, which limits the text inside it. */
 const END_TIME_MAX_FONT_SCALE = 1.3;
@@ -32,12 +32,16 @@ export function Countdown({ minutesBooked }: { minutesBooked: number }): ReactEl
 
   return (
     <View accessible tabIndex={0} role="timer" aria-label={label} style={styles.container}>
-      <CountdownRing remainingFraction={remainingSeconds / (minutesBooked * SECONDS_PER_MINUTE)}>
+      <ProgressRing
+        size={256}
+        strokeWidth={14}
+        progress={remainingSeconds / (minutesBooked * SECONDS_PER_MINUTE)}
+      >
         <CountdownDigits text={formatCountdown(remainingSeconds)} />
         <AppText color="textSecondary" maxFontSizeMultiplier={END_TIME_MAX_FONT_SCALE}>
           {strings.session.active.endsAt(formatTime(getNow() + getSessionRemainingMs()))}
         </AppText>
-      </CountdownRing>
+      </ProgressRing>
     </View>
   );
 }
