@@ -7,7 +7,7 @@ import { PNG } from 'pngjs';
 import { expect, test } from './support/fixtures';
 import { openTab } from './support/flows';
 
-const EXPECTED_STORE_URL = 'https://apps.apple.com/search?term=Stridejar';
+const EXPECTED_STORE_URL = 'https://apps.apple.com/us/iphone/search?term=Stridejar';
 const THEMES = ['Light', 'Dark', 'Vivid'];
 const FORMATS = [
   { format: 'Square', expectedSize: { width: 1080, height: 1080 } },

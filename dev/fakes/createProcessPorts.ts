@@ -5,7 +5,7 @@ import type { AppProcess } from './AppProcess';
 import type { FakeDevice } from './FakeDevice';
 
 const STORE_URLS: Record<PhonePlatform, string> = {
-  ios: 'https://apps.apple.com/search?term=Stridejar',
+  ios: 'https://apps.apple.com/us/iphone/search?term=Stridejar',
   android: 'https://play.google.com/store/apps/details?id=app.stridejar',
 };
 
@@ -140,7 +140,7 @@ export function createProcessPorts(
       subscribe: (listener) => addSubscription(() => lifecycle.subscribe(listener)),
     },
     links: {
-      getInitialUrl: () => callPort('links.getInitialUrl', () => appProcess.initialUrl),
+      getInitialUrl: () => Promise.resolve(appProcess.initialUrl),
       subscribe: (listener) => addSubscription(() => device.linkListeners.add(listener)),
     },
     files: {

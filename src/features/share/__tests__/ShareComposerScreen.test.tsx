@@ -29,7 +29,9 @@ describe('ShareComposerScreen', () => {
   it('prints the store link on the card', async () => {
     await openComposer(await createOnboardedDevice({ steps: 1250 }));
 
-    expect(getPreview().getByText('apps.apple.com/search?term=Stridejar')).toBeOnTheScreen();
+    expect(
+      getPreview().getByText('apps.apple.com/us/iphone/search?term=Stridejar'),
+    ).toBeOnTheScreen();
   });
 
   it.each([

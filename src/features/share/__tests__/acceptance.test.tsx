@@ -21,7 +21,7 @@ describe('Acceptance: share card contents', () => {
     expect(preview.getByText('day streak')).toBeOnTheScreen();
     expect(preview.queryByText(/step|minute|milestone/)).toBeNull();
     expect(preview.UNSAFE_getByType(QRCode).props.value).toBe(
-      'https://apps.apple.com/search?term=Stridejar',
+      'https://apps.apple.com/us/iphone/search?term=Stridejar',
     );
   });
 });
