@@ -1,6 +1,7 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
 import type { PhonePlatform } from '../../src/domain/platform';
+import { MS_PER_HOUR } from '../../src/domain/time';
 import { appPickerChannel, presentAppPicker } from '../../src/features/apps/appPickerRequest';
 import {
   disclosureChannel,
@@ -11,8 +12,11 @@ import { FakeDevice } from '../fakes/FakeDevice';
 import type { PreviewHost } from '../host/previewHost';
 import { PREVIEW_APPS } from './previewApps';
 
+/** The days before the install, oldest first. An empty health store would look like a denial. */
+const PAST_DAY_STEPS = [6420, 8150, 3980, 7310, 9640, 5270, 7040];
+
 export function createNewPhoneState(platform: PhonePlatform, now?: string): DeviceState {
-  return createDeviceState({
+  const state = createDeviceState({
     platform,
     now: now ?? Date.now(),
     timeZone: getCalendars()[0].timeZone ?? 'UTC',
@@ -23,6 +27,11 @@ export function createNewPhoneState(platform: PhonePlatform, now?: string): Devi
       notifications: 'notRequested',
     },
   });
+  const healthSamples = PAST_DAY_STEPS.map((steps, index) => ({
+    steps,
+    timestamp: state.now - (PAST_DAY_STEPS.length - index) * 24 * MS_PER_HOUR,
+  }));
+  return { ...state, healthSamples };
 }
 
 /** Creates a device that uses the host's language and presents the app's own dialogs. */
