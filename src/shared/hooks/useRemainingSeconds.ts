@@ -1,22 +1,7 @@
-import { useCallback, useSyncExternalStore } from 'react';
-
 import { MS_PER_SECOND } from '../../domain/time';
-import { useAppState } from './useAppState';
+import { usePolledValue } from './usePolledValue';
 
-/** Shorter than a second, so that timer drift skips no displayed value. */
-const POLL_INTERVAL_MS = 250;
-
-/** Returns `getRemainingMs()` in seconds, rounded up. Polls only in the foreground. */
+/** Polls `getRemainingMs`, and returns its value in seconds, rounded up. */
 export function useRemainingSeconds(getRemainingMs: () => number): number {
-  const isForeground = useAppState((state) => state.isForeground);
-
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const intervalId = isForeground ? setInterval(onChange, POLL_INTERVAL_MS) : undefined;
-      return () => clearInterval(intervalId);
-    },
-    [isForeground],
-  );
-
-  return useSyncExternalStore(subscribe, () => Math.ceil(getRemainingMs() / MS_PER_SECOND));
+  return usePolledValue(() => Math.ceil(getRemainingMs() / MS_PER_SECOND));
 }

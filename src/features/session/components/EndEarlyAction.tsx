@@ -1,22 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { calculateRefundMinutes } from '../../../domain/session';
-import { MS_PER_MINUTE } from '../../../domain/time';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { useActionRunner } from '../../../shared/hooks/useActionRunner';
 import { useAppServices } from '../../../shared/hooks/useAppServices';
 import { useI18n } from '../../../shared/hooks/useI18n';
-import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
-import { SECONDS_PER_MINUTE } from '../countdown';
+import { usePolledValue } from '../../../shared/hooks/usePolledValue';
 
 export function EndEarlyAction(): ReactElement {
   const { endSessionEarly, getSessionRemainingMs } = useAppServices();
   const { active } = useI18n().strings.session;
   const { runAction, isRunning } = useActionRunner();
-  // Polling whole minutes skips the renders between two refund values.
-  const getRefundMs = (): number => calculateRefundMinutes(getSessionRemainingMs()) * MS_PER_MINUTE;
-  const refundMinutes = useRemainingSeconds(getRefundMs) / SECONDS_PER_MINUTE;
+  const refundMinutes = usePolledValue(() => calculateRefundMinutes(getSessionRemainingMs()));
 
   return (
     <>

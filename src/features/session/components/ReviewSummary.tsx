@@ -1,12 +1,12 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../../../domain/time';
+import { MS_PER_MINUTE } from '../../../domain/time';
 import { AppText } from '../../../shared/components/AppText';
 import { RowGroup } from '../../../shared/components/RowGroup';
 import { useAppServices } from '../../../shared/hooks/useAppServices';
-import { useAppState } from '../../../shared/hooks/useAppState';
 import { useI18n } from '../../../shared/hooks/useI18n';
+import { usePolledValue } from '../../../shared/hooks/usePolledValue';
 import { spacing } from '../../../shared/theme';
 
 interface ReviewSummaryProps {
@@ -32,21 +32,9 @@ export function ReviewSummary({ balanceMinutes, minutesBooked }: ReviewSummaryPr
 function EndTimeRow({ minutesBooked }: { minutesBooked: number }): ReactElement {
   const { getNow } = useAppServices();
   const { strings, formatTime } = useI18n();
-  const isForeground = useAppState((state) => state.isForeground);
-  const [now, setNow] = useState(getNow);
+  const endTime = usePolledValue(() => formatTime(getNow() + minutesBooked * MS_PER_MINUTE));
 
-  useEffect(() => {
-    if (!isForeground) return;
-    const intervalId = setInterval(() => setNow(getNow()), MS_PER_SECOND);
-    return () => clearInterval(intervalId);
-  }, [getNow, isForeground]);
-
-  return (
-    <SummaryRow
-      label={strings.session.review.endTime}
-      value={formatTime(now + minutesBooked * MS_PER_MINUTE)}
-    />
-  );
+  return <SummaryRow label={strings.session.review.endTime} value={endTime} />;
 }
 
 function SummaryRow({ label, value }: { label: string; value: string }): ReactElement {
