@@ -62,6 +62,6 @@ export function setDialogAnswer(device: FakeDevice, isDenied: boolean): void {
 
 /** The dialog requests are module state, which outlives a simulated process kill. */
 export function cancelAppDialogs(): void {
-  appPickerChannel.requestStore.getState()?.resolve(null);
-  disclosureChannel.requestStore.getState()?.resolve(false);
+  appPickerChannel.cancelDialog();
+  disclosureChannel.cancelDialog();
 }
